@@ -1,0 +1,102 @@
+import {
+  clientCreateSchema,
+  clientMergeSchema,
+  clientSchema,
+  clientUpdateSchema,
+  vcprInputSchema,
+  vcprSchema,
+  vcprWithdrawalSchema,
+} from "../schemas/clients";
+import { createPageSchema, searchQuerySchema } from "../schemas/common";
+import { inviteInputSchema, messageSchema } from "../schemas/messages";
+import { defineEndpoints } from "./endpoint";
+
+export const clientsApi = defineEndpoints({
+  listClients: {
+    method: "GET",
+    path: "/clients",
+    access: "staff",
+    summary: "List or search clients, by name",
+    query: searchQuerySchema,
+    response: createPageSchema(clientSchema),
+  },
+  createClient: {
+    method: "POST",
+    path: "/clients",
+    access: "staff",
+    summary: "Add a client with their pets",
+    body: clientCreateSchema,
+    response: clientSchema,
+    successStatus: 201,
+  },
+  getClient: {
+    method: "GET",
+    path: "/clients/:id",
+    access: "staff",
+    summary: "Read a client",
+    response: clientSchema,
+  },
+  updateClient: {
+    method: "PATCH",
+    path: "/clients/:id",
+    access: "staff",
+    summary: "Change a client; `pets` replaces the list",
+    body: clientUpdateSchema,
+    response: clientSchema,
+  },
+  deleteClient: {
+    method: "DELETE",
+    path: "/clients/:id",
+    access: "staff",
+    summary: "Delete a client and archive their conversation",
+    response: clientSchema,
+  },
+  mergeClient: {
+    method: "POST",
+    path: "/clients/:id/merge",
+    access: "staff",
+    summary: "Merge an unknown client into the client whose new number it is",
+    body: clientMergeSchema,
+    response: clientSchema,
+  },
+  sendInvite: {
+    method: "POST",
+    path: "/clients/:id/invite",
+    access: "staff",
+    summary: "Text the companion's address and a link code",
+    body: inviteInputSchema,
+    response: messageSchema,
+    successStatus: 201,
+  },
+  unlinkCompanion: {
+    method: "POST",
+    path: "/clients/:id/unlink",
+    access: "staff",
+    summary: "End the client's companion access",
+    response: clientSchema,
+  },
+  listVcprs: {
+    method: "GET",
+    path: "/pets/:id/vcpr",
+    access: "staff",
+    summary: "Read a pet's relationship history, newest first",
+    response: createPageSchema(vcprSchema),
+  },
+  confirmVcpr: {
+    method: "POST",
+    path: "/pets/:id/vcpr",
+    access: "vet",
+    summary: "Confirm the relationship for a pet",
+    body: vcprInputSchema,
+    response: vcprSchema,
+    successStatus: 201,
+  },
+  withdrawVcpr: {
+    method: "POST",
+    path: "/pets/:id/vcpr/withdraw",
+    access: "vet",
+    summary: "Withdraw the relationship and end any live consult for the pet",
+    body: vcprWithdrawalSchema,
+    response: vcprSchema,
+  },
+});
