@@ -1,0 +1,73 @@
+import { getDayRange } from "@longlead/shared/format/time";
+import type { Page, PageQuery } from "@longlead/shared/schemas/common";
+import type { Conversation, InboxQuery, ThreadPage } from "@longlead/shared/schemas/conversations";
+
+import { listConversationCalls } from "../calls/queries";
+import { writePractice } from "../changes/service";
+import { getConversationClient } from "../clients/queries";
+import type { PracticeScope } from "../context";
+import { decodeCursor } from "../database/paging";
+import { dismissFailures, listMessages } from "../messages/queries";
+import { getPractice } from "../practices/queries";
+import { listSessionsCreatedIn } from "../sessions/queries";
+import {
+  clearNeedsReply,
+  clearUnread,
+  getConversation,
+  listConversations,
+  refreshFailureMark,
+} from "./queries";
+
+export async function listInbox(
+  scope: PracticeScope,
+  query: InboxQuery,
+): Promise<Page<Conversation>> {
+  const { timezone } = await getPractice(scope);
+  return listConversations(scope, query, getDayRange(scope.clock.getDate(), timezone));
+}
+
+export async function getThreadPage(
+  scope: PracticeScope,
+  conversationId: string,
+  query: PageQuery,
+): Promise<ThreadPage> {
+  const [conversation, client, page] = await Promise.all([
+    getConversation(scope, conversationId),
+    getConversationClient(scope, conversationId),
+    listMessages(scope, conversationId, query),
+  ]);
+  const oldestMessage = page.nextCursor ? page.items.at(-1) : undefined;
+  const timeRange = {
+    start: oldestMessage?.createdAt ?? "-infinity",
+    end: query.cursor ? decodeCursor(query.cursor, "timestamp").key : "infinity",
+  };
+  const [calls, sessions] = await Promise.all([
+    listConversationCalls(scope, conversationId, timeRange),
+    listSessionsCreatedIn(scope, client.id, timeRange),
+  ]);
+  return { ...page, calls, sessions, conversation, client };
+}
+
+export function markRead(
+  scope: PracticeScope,
+  conversationId: string,
+  seenThrough: string,
+): Promise<Conversation> {
+  return writePractice(scope, async (transaction) => {
+    await clearUnread(transaction, conversationId, seenThrough);
+    return getConversation(transaction, conversationId);
+  });
+}
+
+export function markDone(
+  scope: PracticeScope,
+  conversationId: string,
+  seenThrough: string,
+): Promise<Conversation> {
+  return writePractice(scope, async (transaction) => {
+    await clearNeedsReply(transaction, conversationId, seenThrough);
+    await dismissFailures(transaction, conversationId, seenThrough);
+    await refreshFailureMark(transaction, conversationId);
+    return getConversation(transaction, conversationId);
+  });
+}

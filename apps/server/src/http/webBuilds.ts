@@ -1,0 +1,19 @@
+import express, { type Router } from "express";
+
+const HASHED_ASSET_PATHS = ["/assets", "/_expo"];
+
+/** Serves a single-page app. A missing build directory answers 404. */
+export function createWebBuildRouter(buildDirectory: string): Router {
+  const router = express.Router();
+  for (const path of HASHED_ASSET_PATHS) {
+    router.use(
+      path,
+      express.static(buildDirectory + path, { immutable: true, maxAge: "1y", fallthrough: false }),
+    );
+  }
+  router.use(express.static(buildDirectory));
+  router.get("/{*route}", (_request, response) =>
+    response.sendFile("index.html", { root: buildDirectory }),
+  );
+  return router;
+}

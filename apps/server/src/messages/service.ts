@@ -1,0 +1,97 @@
+import { createError } from "@longlead/shared/api/errors";
+import { resolveTextIdentity } from "@longlead/shared/rules/identity";
+import { canRetryMessage } from "@longlead/shared/rules/messageState";
+import type { Message, MessageInput } from "@longlead/shared/schemas/messages";
+
+import { writePractice } from "../changes/service";
+import { getConversationClient } from "../clients/queries";
+import type { MemberCaller, PracticeScope } from "../context";
+import { refreshFailureMark } from "../conversations/queries";
+import { isUniqueViolation } from "../database/database";
+import { getPractice } from "../practices/queries";
+import { queueOutgoingMessage } from "./compose";
+import { resolveContent, storeMessageOnce } from "./idempotency";
+import { insertIfClientLinked } from "./insertQueries";
+import { scheduleDispatch } from "./outgoing/status";
+import { findMessage, getMessage, requeueMessage } from "./queries";
+
+/**
+ * The common case, a plain app message, takes one round trip. Returns undefined for every other
+ * case, including a repeated id and every refusal, which the general path then handles.
+ */
+async function sendPlainAppMessage(
+  scope: PracticeScope,
+  sender: MemberCaller,
+  input: MessageInput,
+): Promise<Message | undefined> {
+  const { id, conversationId, body, mediaId, channel } = input;
+  if (mediaId || !body?.trim() || (channel ?? "app") !== "app") return undefined;
+  try {
+    const { db, practiceId, clock, bus } = scope;
+    const result = await insertIfClientLinked(
+      { db, practiceId, now: clock.getDate() },
+      {
+        id,
+        conversationId,
+        body,
+        senderType: "member",
+        senderId: sender.id,
+        channel: "app",
+        status: "sent",
+        effect: "reply",
+      },
+    );
+    if (result)
+      bus.publishMessage({
+        type: "changes",
+        practiceId,
+        changes: { messages: [result.message], conversations: [result.conversation] },
+      });
+    return result?.message;
+  } catch (error) {
+    if (isUniqueViolation(error)) return undefined;
+    throw error;
+  }
+}
+
+/** Serves both `message:send` and `POST /messages`. */
+export async function sendMessage(
+  scope: PracticeScope,
+  sender: MemberCaller,
+  input: MessageInput,
+): Promise<Message> {
+  const appMessage = await sendPlainAppMessage(scope, sender, input);
+  if (appMessage) return appMessage;
+
+  if (input.channel !== "app" && !(await findMessage(scope, input.id)))
+    await scope.rateLimiter.consumePoint("textsPerMember", sender.id);
+  return storeMessageOnce(scope, sender, input.id, async (transaction) => {
+    const client = await getConversationClient(transaction, input.conversationId);
+    const content = await resolveContent(transaction, sender, input);
+    return queueOutgoingMessage(transaction, client, {
+      ...content,
+      id: input.id,
+      senderId: sender.id,
+      channel: input.channel,
+      displayed: input,
+      isReply: true,
+    });
+  });
+}
+
+export function retryMessage(scope: PracticeScope, messageId: string): Promise<Message> {
+  return writePractice(scope, async (transaction) => {
+    const message = await getMessage(transaction, messageId);
+    const client = await getConversationClient(transaction, message.conversationId);
+    if (client.deletedAt) throw createError("client_deleted");
+    if (!canRetryMessage(message, client.optOutKeyword !== null))
+      throw createError("retry_unavailable");
+    if (resolveTextIdentity(await getPractice(transaction)).sentAs !== message.sentAs)
+      throw createError("identity_changed");
+
+    await requeueMessage(transaction, messageId);
+    await refreshFailureMark(transaction, message.conversationId);
+    await scheduleDispatch(transaction, message.conversationId);
+    return getMessage(transaction, messageId);
+  });
+}

@@ -1,0 +1,84 @@
+import type { Server as HttpServer } from "node:http";
+
+import { COMPANION_NAMESPACE } from "@longlead/shared/realtime/events";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import type pg from "pg";
+import type { Logger } from "pino";
+import { type DefaultEventsMap, Server } from "socket.io";
+
+import { companionNamespace } from "../companion/namespace";
+import type { Context } from "../context";
+import type { Bus, BusMessage } from "./bus";
+import { emitBusMessage } from "./fanOut";
+import { attachNamespace } from "./namespace";
+import { pushStaffAlerts } from "./pushAlerts";
+import { disconnectRevokedSockets } from "./revocation";
+import type { Namespaces, SocketData } from "./socketTypes";
+import { staffNamespace } from "./staffNamespace";
+
+const MAX_EVENT_BYTES = 256_000;
+/** The adapter's default of 8,000 is one byte more than NOTIFY accepts. */
+const MAX_NOTIFY_BYTES = 7900;
+/** Other servers get messages in batches, which costs one NOTIFY instead of one per event. */
+const RELAY_BATCH_MS = 20;
+const ACCESS_CHECK_INTERVAL_MS = 3000;
+const RELAY_EVENT = "bus:batch";
+
+interface SocketServer {
+  bus: Bus;
+  attachServer(httpServer: HttpServer, context: Context): void;
+  /** Also closes the attached HTTP server. */
+  close(): Promise<void>;
+}
+
+export function createSocketServer(pool: pg.Pool, logger: Logger): SocketServer {
+  const logFailure = (error: unknown): void => logger.warn({ error }, "realtime delivery failed");
+  const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>({
+    serveClient: false,
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    adapter: createAdapter(pool, { payloadThreshold: MAX_NOTIFY_BYTES, errorHandler: logFailure }),
+  });
+  const namespaces: Namespaces = { staff: io.of("/"), companion: io.of(COMPANION_NAMESPACE) };
+  const relayBatch: BusMessage[] = [];
+  let context: Context | undefined;
+  let accessTimer: NodeJS.Timeout | undefined;
+
+  function checkAccess(): void {
+    if (context) disconnectRevokedSockets(context, namespaces).catch(logFailure);
+  }
+
+  function deliverMessage(message: BusMessage): void {
+    if (message.type === "access_revoked") checkAccess();
+    else emitBusMessage(namespaces, message);
+  }
+
+  function flushRelayBatch(): void {
+    if (relayBatch.length > 0) io.serverSideEmit(RELAY_EVENT, relayBatch.splice(0));
+  }
+
+  io.on(RELAY_EVENT, (messages: BusMessage[]) => messages.forEach(deliverMessage));
+
+  return {
+    bus: {
+      publishMessage(message) {
+        deliverMessage(message);
+        if (relayBatch.push(message) === 1) setTimeout(flushRelayBatch, RELAY_BATCH_MS);
+        if (context && message.type === "changes")
+          pushStaffAlerts(context, message.practiceId, message.changes).catch(logFailure);
+      },
+    },
+    attachServer(httpServer, serverContext) {
+      context = serverContext;
+      attachNamespace(context, namespaces.staff, staffNamespace);
+      attachNamespace(context, namespaces.companion, companionNamespace);
+      // The periodic check covers token expiry and a lost `access_revoked` message.
+      accessTimer = setInterval(checkAccess, ACCESS_CHECK_INTERVAL_MS);
+      io.attach(httpServer);
+    },
+    async close() {
+      clearInterval(accessTimer);
+      flushRelayBatch();
+      await io.close();
+    },
+  };
+}

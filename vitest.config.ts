@@ -1,0 +1,19 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: [
+      "{packages/shared,apps/server,apps/companion}/src/**/*.test.ts",
+      "test/system/**/*.test.ts",
+    ],
+    setupFiles: ["test/support/vitestSetup.ts"],
+    globalSetup: ["test/support/buildServer.ts"],
+    // The server forks its transcoder from TypeScript source, and the child inherits this loader.
+    execArgv: ["--import", "tsx"],
+    // Each worker's servers share PostgreSQL's default limit of 100 connections.
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000, interval: 20 } },
+  },
+});
