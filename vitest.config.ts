@@ -8,8 +8,6 @@ export default defineConfig({
     ],
     setupFiles: ["test/support/vitestSetup.ts"],
     globalSetup: ["test/support/buildServer.ts"],
-    // The server forks its transcoder from TypeScript source, and the child inherits this loader.
-    execArgv: ["--import", "tsx"],
     // Each worker's servers share PostgreSQL's default limit of 100 connections.
     maxWorkers: 3,
     testTimeout: 60_000,

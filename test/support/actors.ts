@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { NetworkAccount } from "@longlead/dev/standIns/network/accounts";
+import { type NetworkAccount, toNetworkProfile } from "@longlead/dev/standIns/network/accounts";
 import type { StandInAccount } from "@longlead/dev/standIns/telephony/state";
 import { issueToken } from "@longlead/server/auth/service";
 import { writePractice } from "@longlead/server/changes/service";
@@ -108,24 +108,22 @@ export function createNetworkAccount(
 
 export const SUPPORT_STAFF = { name: "Sam Rivera", membership_tier: "support" } as const;
 
-/** A signed-in member of `practice`, with shortcuts for the requests that most tests make. */
+
 export async function createStaff(
   stack: Stack,
   practice: TestPractice,
   overrides: Partial<NetworkAccount> = {},
 ) {
   const account = createNetworkAccount(stack, overrides);
+  await addMember(practice.scope, { networkMemberId: account.sub, email: null });
+  return signInStaff(stack, account);
+}
+
+/** A member signed in to their first practice, with shortcuts for the usual requests. */
+export async function signInStaff(stack: Stack, account: NetworkAccount) {
   const key = { networkMemberId: account.sub, email: null };
-  await addMember(practice.scope, key);
-  const signInResult = await issueToken(stack.context, {
-    networkMemberId: account.sub,
-    displayName: account.name,
-    verifiedEmail: account.email,
-    verifiedPhone: account.phone_number ?? null,
-    activeTier: account.membership_tier,
-    refreshToken: null,
-  });
-  const credentials = { token: signInResult.token, practiceId: practice.id };
+  const signInResult = await issueToken(stack.context, toNetworkProfile(account));
+  const credentials = { token: signInResult.token, practiceId: signInResult.practices[0]!.id };
   const api = createApiClient({ serverUrl: stack.url, credentials });
 
   return {

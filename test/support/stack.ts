@@ -16,6 +16,9 @@ import sql from "sql-template-tag";
 
 import { waitUntil } from "./wait";
 
+// The server forks its transcoder from TypeScript source, and the child inherits this loader.
+process.execArgv = ["--import", "tsx"];
+
 /** A throwaway database, every stand-in, and a server in this process that can be stopped. */
 export interface Stack extends Pick<StandIns, "mailbox" | "network" | "telephony" | "push"> {
   url: string;

@@ -65,10 +65,10 @@ export async function buildReturnUrl(
   return `${attempt.returnTo}?${parameters.toString()}`;
 }
 
-export async function getAccount({ db }: Context, memberId: string): Promise<Account> {
+export async function getAccount({ db, settings }: Context, memberId: string): Promise<Account> {
   return {
     member: await getMember(db, memberId),
-    practices: await listMemberPractices(db, memberId),
+    practices: await listMemberPractices(db, memberId), crashReportDsn: settings.SENTRY_DSN ?? null,
   };
 }
 

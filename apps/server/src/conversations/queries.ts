@@ -44,16 +44,14 @@ export function getConversation(
 export function listConversations(
   { db, practiceId }: QueryScope,
   query: InboxQuery,
-  today: { start: Date; end: Date },
+  clientIdsWithVideoToday: string[],
 ): Promise<Page<Conversation>> {
   const filterConditions: Record<InboxFilter, Sql> = {
     all: sql`NOT archived`,
     unread: sql`NOT archived AND unread_count > 0`,
     needs_reply: sql`NOT archived AND needs_reply`,
     archived: sql`archived`,
-    video_today: sql`NOT archived AND client_id = ANY(ARRAY(
-      SELECT client_id FROM video_sessions WHERE practice_id = ${practiceId}
-        AND scheduled_at >= ${today.start} AND scheduled_at < ${today.end} AND status <> 'cancelled'))`,
+    video_today: sql`NOT archived AND client_id = ANY(${clientIdsWithVideoToday})`,
   };
   const searchCondition = sql`AND client_id IN (
     SELECT id FROM clients client WHERE practice_id = ${practiceId} AND ${buildSearchCondition(query.q)})`;

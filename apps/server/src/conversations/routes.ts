@@ -1,13 +1,11 @@
 import { conversationsApi } from "@longlead/shared/api/conversations";
 
-import { attachClients } from "../clients/queries";
+
 import { defineRoute } from "../http/route";
 import { getThreadPage, listInbox, markDone, markRead } from "./service";
 
 export const conversationRoutes = [
-  defineRoute(conversationsApi.listConversations, async ({ scope, query }) =>
-    attachClients(scope, await listInbox(scope, query)),
-  ),
+  defineRoute(conversationsApi.listConversations, ({ scope, query }) => listInbox(scope, query)),
   defineRoute(conversationsApi.getThreadPage, ({ scope, id, query }) =>
     getThreadPage(scope, id, query),
   ),

@@ -1,15 +1,15 @@
 import { getDayRange } from "@longlead/shared/format/time";
-import type { Page, PageQuery } from "@longlead/shared/schemas/common";
-import type { Conversation, InboxQuery, ThreadPage } from "@longlead/shared/schemas/conversations";
+import type { PageQuery } from "@longlead/shared/schemas/common";
+import type { Conversation, InboxPage, InboxQuery, ThreadPage } from "@longlead/shared/schemas/conversations";
 
 import { listConversationCalls } from "../calls/queries";
 import { writePractice } from "../changes/service";
-import { getConversationClient } from "../clients/queries";
+import { attachClients, getConversationClient } from "../clients/queries";
 import type { PracticeScope } from "../context";
 import { decodeCursor } from "../database/paging";
 import { dismissFailures, listMessages } from "../messages/queries";
 import { getPractice } from "../practices/queries";
-import { listSessionsCreatedIn } from "../sessions/queries";
+import { listSessionsCreatedIn, listSessionsScheduledIn } from "../sessions/queries";
 import {
   clearNeedsReply,
   clearUnread,
@@ -21,9 +21,12 @@ import {
 export async function listInbox(
   scope: PracticeScope,
   query: InboxQuery,
-): Promise<Page<Conversation>> {
+): Promise<InboxPage> {
   const { timezone } = await getPractice(scope);
-  return listConversations(scope, query, getDayRange(scope.clock.getDate(), timezone));
+  const today = getDayRange(scope.clock.getDate(), timezone);
+  const sessions = query.filter === "video_today" ? await listSessionsScheduledIn(scope, today) : [];
+  const page = await listConversations(scope, query, sessions.map(({ clientId }) => clientId));
+  return { ...(await attachClients(scope, page)), sessions };
 }
 
 export async function getThreadPage(

@@ -1,10 +1,8 @@
-import * as z from "zod";
-
-import { clientSchema } from "../schemas/clients";
-import { createPageSchema, pageQuerySchema } from "../schemas/common";
+import { pageQuerySchema } from "../schemas/common";
 import {
   conversationMarkSchema,
   conversationSchema,
+  inboxPageSchema,
   inboxQuerySchema,
   threadPageSchema,
 } from "../schemas/conversations";
@@ -17,7 +15,7 @@ export const conversationsApi = defineEndpoints({
     access: "staff",
     summary: "List or search the Inbox, newest first",
     query: inboxQuerySchema,
-    response: createPageSchema(conversationSchema).extend({ clients: z.array(clientSchema) }),
+    response: inboxPageSchema,
   },
   getThreadPage: {
     method: "GET",

@@ -1,4 +1,4 @@
-import { tz, TZDate } from "@date-fns/tz";
+import { tz } from "@date-fns/tz";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
@@ -7,7 +7,11 @@ import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
 
+import { MINUTE_MS } from "../durations";
+
 type Instant = Date | string | number;
+
+const SLOT_LENGTH_MS = 15 * MINUTE_MS;
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
@@ -83,12 +87,18 @@ export function toLocalDateTime(instant: Instant, timezone: string): LocalDateTi
   };
 }
 
-/** Returns null for a local time that a daylight-saving transition skips. */
-export function fromLocalDateTime({ date, time }: LocalDateTime, timezone: string): Date | null {
-  const [year = 0, month = 1, day = 1] = date.split("-").map(Number);
-  const [hours = 0, minutes = 0] = time.split(":").map(Number);
-  const instant = new Date(new TZDate(year, month - 1, day, hours, minutes, timezone).getTime());
-  return toLocalDateTime(instant, timezone).time === time ? instant : null;
+/**
+ * The quarter hours of a local day. On a daylight-saving day, skipped times are absent and a
+ * repeated time appears once, so that every label names exactly one instant.
+ */
+export function listTimeSlots(date: string, timezone: string): { time: string; instant: string }[] {
+  const { start, end } = getDayRange(parseISO(date, { in: tz(timezone) }), timezone);
+  const slots = new Map<string, string>();
+  for (let slotTime = start.getTime(); slotTime < end.getTime(); slotTime += SLOT_LENGTH_MS) {
+    const time = formatInZone(slotTime, "HH:mm", timezone);
+    if (!slots.has(time)) slots.set(time, new Date(slotTime).toISOString());
+  }
+  return Array.from(slots, ([time, instant]) => ({ time, instant }));
 }
 
 /** The half-open range of the local day that contains `instant`; it may last 23 or 25 hours. */

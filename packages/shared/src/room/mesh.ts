@@ -6,6 +6,12 @@ const MAX_EARLY_SIGNALS = 200;
 
 export type RemotePeer = RosterEntry & PeerLinkState;
 
+const STATUSES_WORST_FIRST = ["failed", "reconnecting", "connecting", "weak", "good"] as const;
+
+export function getWorstLinkStatus(peers: RemotePeer[]): RemotePeer["status"] | undefined {
+  return STATUSES_WORST_FIRST.find((status) => peers.some((peer) => peer.status === status));
+}
+
 interface MeshOptions {
   platform: RtcPlatform;
   getAdmission: () => Admission;

@@ -30,7 +30,7 @@ export interface Room {
 interface RoomOptions {
   sessionId: string;
   platform: RtcPlatform;
-  connection: Connection<CommonProtocol>;
+  connection: Omit<Connection<CommonProtocol>, "open" | "close">;
   requestAdmission: () => Promise<Admission>;
 }
 

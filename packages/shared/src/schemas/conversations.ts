@@ -49,6 +49,13 @@ export const inboxQuerySchema = searchQuerySchema.extend({
 });
 export type InboxQuery = z.infer<typeof inboxQuerySchema>;
 
+export const inboxPageSchema = createPageSchema(conversationSchema).extend({
+  clients: z.array(clientSchema),
+  /** Today's sessions under the `video_today` filter, and otherwise empty. */
+  sessions: z.array(sessionSchema),
+});
+export type InboxPage = z.infer<typeof inboxPageSchema>;
+
 /** Newest messages first, with the calls and sessions from the same time range. */
 export const threadPageSchema = createPageSchema(messageSchema).extend({
   calls: z.array(callSchema),

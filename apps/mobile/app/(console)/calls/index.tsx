@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { SectionHome } from "@/features/frame/SectionHome";
+
+export default function CallsRoute(): ReactElement {
+  return <SectionHome section="calls" />;
+}

@@ -1,0 +1,5 @@
+import "@expo/metro-runtime";
+
+import { createProductionServices, registerApp } from "./src/App";
+
+registerApp(createProductionServices());

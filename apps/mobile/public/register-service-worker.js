@@ -1,0 +1,1 @@
+globalThis.addEventListener("load", () => navigator.serviceWorker?.register("/service-worker.js"));

@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+
+import { Button } from "@/components/ui/Button";
+import type { ButtonVariant } from "@/components/ui/buttonVariants";
+import { Dialog } from "@/components/ui/Dialog";
+import { Notice } from "@/components/ui/Notice";
+import { t } from "@/i18n";
+
+import { useSubmit } from "./useSubmit";
+
+interface FormDialogProps<Values extends FieldValues, Output> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  submitVariant?: ButtonVariant;
+  onSubmit: (values: Output) => Promise<void>;
+  onClose: () => void;
+}
+
+export function FormDialog<Values extends FieldValues, Output>({ title, form, submitLabel, submitVariant, onSubmit, onClose, children }: FormDialogProps<Values, Output>): ReactElement {
+  const { submitForm, isSubmitting, formError } = useSubmit(form, onSubmit);
+  const { isDirty } = form.formState;
+  return (
+    <Dialog
+      title={title}
+      // A stray tap beside the dialog must not discard what was typed.
+      onClose={() => !isDirty && onClose()}
+      actions={
+        <>
+          <Button label={t("common.cancel")} variant="neutral" onPress={onClose} />
+          <Button label={submitLabel} variant={submitVariant} isBusy={isSubmitting} onPress={submitForm} />
+        </>
+      }
+    >
+      {children}
+      {formError && <Notice tone="danger" text={formError} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,34 @@
+import { radii } from "@longlead/shared/theme/tokens";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Dialog as PaperDialog } from "react-native-paper";
+
+import { Overlay } from "@/platform/Overlay";
+import { useColors } from "@/theme/theme";
+
+import { Text } from "./Text";
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  actions: ReactNode;
+  children?: ReactNode;
+}
+
+/** Visible for as long as it is mounted. */
+export function Dialog({ title, onClose, actions, children }: DialogProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <PaperDialog visible onDismiss={onClose} style={{ alignSelf: "center", width: "92%", maxWidth: 480, maxHeight: "90%", marginHorizontal: 0, borderRadius: radii.card, backgroundColor: colors.card }}>
+        <ScrollView className="shrink grow-0" contentContainerClassName="gap-3 px-5 pb-1" keyboardShouldPersistTaps="handled">
+          <Text variant="header" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+        <View className="flex-row flex-wrap justify-end gap-2 p-5">{actions}</View>
+      </PaperDialog>
+    </Overlay>
+  );
+}

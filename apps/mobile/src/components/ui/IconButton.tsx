@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { Pressable, type PressableProps } from "react-native";
+
+import { useColors } from "@/theme/theme";
+
+import { BUTTON_COLORS, type ButtonVariant } from "./buttonVariants";
+import { Icon, type IconName } from "./Icon";
+
+interface IconButtonProps extends Omit<PressableProps, "disabled" | "style"> {
+  icon: IconName;
+  label: string;
+  variant?: ButtonVariant;
+  isDisabled?: boolean;
+}
+
+export function IconButton({ icon, label, variant = "tinted", isDisabled, ...props }: IconButtonProps): ReactElement {
+  const colors = useColors();
+  const { fill, ink } = BUTTON_COLORS[variant];
+  return (
+    <Pressable
+      {...props}
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      className={`h-[46px] w-[46px] items-center justify-center rounded-field active:opacity-70 ${isDisabled ? "opacity-45" : ""}`}
+      style={{ backgroundColor: fill && colors[fill] }}
+    >
+      <Icon name={icon} size={24} color={ink} />
+    </Pressable>
+  );
+}

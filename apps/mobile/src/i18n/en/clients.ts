@@ -1,0 +1,40 @@
+export const clientStrings = {
+  species: { dog: "Dog", cat: "Cat", bird: "Bird", rabbit: "Rabbit", reptile: "Reptile", horse: "Horse", other: "Other" },
+  clients: {
+    add: "Add client", fallbackName: "Client", empty: "No clients yet. Add the first one with the + button.", noMatches: "No client matches. Try a name, a pet or phone digits.",
+    searchForMore: "Search to find the others.", mobile: "Mobile", email: "E-mail", pets: "Pets", noPets: "No pets yet. Choose Edit to add one.",
+    chat: "Chat", text: "Text (SMS)", linked: "Companion app linked", notLinked: "Companion app not linked", unlink: "Unlink",
+    unlinkTitle: "Unlink the companion app?", unlinkText: "The client loses chat and video at once, until you send a new invite.",
+    deleted: "This client was deleted. Their conversation is archived.",
+  },
+  clientForm: {
+    newTitle: "New client", editTitle: "Edit client", firstName: "First name", lastName: "Last name", mobile: "Mobile number", email: "E-mail (optional)",
+    numberChangeWarning: "A new number unlinks the companion app. Send a new invite afterwards.",
+    petName: "Pet's name", species: "Species", birthDate: "Birth date (optional)", birthDateFormat: "YYYY-MM-DD", addPet: "Add pet", removePet: "Remove pet",
+    delete: "Delete client", deleteTitle: "Delete {{name}}?",
+    deleteText: "Their conversation is archived, their coming consults are cancelled, and their companion app stops working.",
+  },
+  invite: { action: "Send app invite", text: "{{name}} gets a text with the companion app's address and a link code. It shows: {{route}}.", send: "Send invite", sent: "The invite is on its way." },
+  unknown: {
+    text: "This number is not one of your clients yet.", addDetails: "Add details", merge: "Existing client", pickTitle: "Whose new number is this?",
+    mergeTitle: "Merge into {{name}}?",
+    mergeText: "Their mobile changes from {{oldNumber}} to {{newNumber}}, these messages move to their thread, and their companion app is unlinked.",
+    mergeConfirm: "Merge",
+  },
+  relationship: {
+    dated: { confirmed: "Confirmed {{date}}", review_due: "Confirmed {{date}}, review due", not_confirmed: "Not confirmed" },
+    named: { confirmed: "{{pet}}", review_due: "{{pet}}: review due", not_confirmed: "{{pet}}: Not confirmed" },
+    confirmed: "Relationship confirmed", confirm: "Confirm relationship", confirmAgain: "Confirm again", confirmTitle: "Confirm the relationship for {{pet}}",
+    attestation: "I confirm that a veterinarian-client-patient relationship exists for {{pet}}, as the laws and practice acts that apply to me define it.",
+    attest: "I confirm", note: "Note (optional)", noteExample: "Examined in person on…", recordedAs: "Recorded with the time and your name, {{name}}.",
+    historyFor: "Relationship history for {{pet}}", noHistory: "No vet has confirmed this relationship yet.", confirmedBy: "Confirmed by {{name}}",
+    withdrawnBy: "Withdrawn by {{name}}, {{date}}: {{reason}}", withdraw: "Withdraw", withdrawTitle: "Withdraw the relationship for {{pet}}",
+    withdrawText: "A consult in progress ends, and no new one can start until a vet confirms again. The history stays.", reason: "Reason",
+    gateTitle: "A vet must confirm the relationship",
+    gateText: {
+      vet: "A video consult for {{pet}} can start as soon as you or another vet has confirmed it.",
+      support: "A video consult for {{pet}} cannot start yet. This screen opens by itself as soon as a vet confirms.",
+    },
+    bookingWarning: "The relationship for {{pet}} is not confirmed. A vet must confirm it before the consult can start.",
+  },
+};

@@ -1,0 +1,36 @@
+export const commonStrings = {
+  common: {
+    back: "Back", cancel: "Cancel", change: "Change", clearSearch: "Clear search", close: "Close", copied: "Copied",
+    copyFailed: "That could not be copied. Select the text and copy it yourself.", copyText: "Copy text", delete: "Delete", discard: "Discard",
+    discardChanges: "Discard your changes?", dismiss: "Dismiss", edit: "Edit", filter: "Filter", keepEditing: "Keep editing", loading: "Loading",
+    microphoneLevel: "Microphone level", minutes: "{{minutes}} min", notFound: "This is not here. It may have been deleted, or belong to another practice.",
+    notNow: "Not now", notSaved: "Not saved.", ok: "OK", openThread: "Open thread", save: "Save", search: "Search clients or pets", showMore: "Show more",
+    tryAgain: "Try again", turnOn: "Turn on", unexpectedError: "That did not work. Try again.", you: "You",
+  },
+  sections: { inbox: "Inbox", clients: "Clients", video: "Video", calls: "Calls", settings: "Settings" },
+  placeholders: {
+    inbox: "Choose a conversation to read and reply.",
+    clients: "Choose a client to see their pets and get in touch.",
+    video: "Choose a consult, or schedule a new one.",
+    calls: "Choose a call, or open the dialer.",
+  },
+  identity: { app: "App chat, as {{practice}}", practice: "Practice number", mobile: "Your mobile number", colleagueMobile: "Their mobile number" },
+  offline: {
+    title: "Offline.",
+    text: "Messages will send when you reconnect.",
+    queued_one: "1 message will send when you reconnect.",
+    queued_other: "{{count}} messages will send when you reconnect.",
+    needsConnection: "Video and calls need a connection.",
+    notCached: "Nothing for this is saved on the device. It will load when you reconnect.",
+  },
+  permissions: {
+    openSettings: "Open settings",
+    deniedHint: "Allow it for Longlead in your settings, then try again.",
+    cameraDenied: "Longlead cannot use the camera",
+    microphoneDenied: "Longlead cannot use the microphone",
+    contactsDenied: "Longlead cannot use your contacts",
+    browserTitle: "Change it in your browser",
+    browserSteps: "A page cannot open these settings for you. Select the icon beside the address bar, allow the permission for this site, then try again.",
+  },
+  crash: { title: "Something went wrong", text: "Your drafts and unsent messages are safe.", backToInbox: "Back to Inbox" },
+};

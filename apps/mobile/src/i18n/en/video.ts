@@ -1,0 +1,40 @@
+export const videoStrings = {
+  video: {
+    start: "Start video", join: "Join", consult: "Video consult", consults: "Video consults", consultFor: "Video consult for {{pet}}", summary: "Consult summary",
+    petWithClient: "{{pet}}, with {{client}}", whichPet: "Which pet is this about?", needsPet: "A consult is about one pet. Add it to the client first.",
+    inviteAndStart: "Send invite and start", empty: "No video consults yet. Schedule one, or start one from a client.", noneForClient: "No video consults yet.",
+    groups: { live: "Live now", today: "Today", coming: "Coming up", past: "Past" },
+    status: { scheduled: "Scheduled", live: "Live", ended: "Ended", cancelled: "Cancelled", missed: "Missed", waiting: "Client waiting" },
+    didNotMeet: "Did not meet", nobody: "Nobody", takeOver: "Take over as host", cancel: "Cancel consult", cancelTitle: "Cancel this consult?", keep: "Keep it",
+    clientWaiting: "{{name}} is waiting for a video consult about {{pet}}.", goToConsult: "Go to consult",
+  },
+  schedule: {
+    title: "Schedule video", reschedule: "Reschedule", submit: "Schedule", chooseClient: "Choose a client", chooseTime: "Choose a time.", host: "Host",
+    dayPart: "Part of the day", dayParts: { early: "Early", morning: "Morning", afternoon: "Afternoon", evening: "Evening" },
+    startTime: "Start ({{zone}})", noTimesLeft: "These times have passed. Choose a later one.", weekdays: "Sun Mon Tue Wed Thu Fri Sat",
+    previousMonth: "Previous month", nextMonth: "Next month", clash: "This overlaps the consult for {{pet}} with {{host}}, {{time}}.",
+    noticeByApp: "{{name}} is told in the companion app.",
+    noticeByText: "{{name}} has no companion app yet and is told by text, which shows: {{route}}.",
+    noticeImpossible: "{{name}} has no companion app and has opted out of texts. Tell them another way.",
+  },
+  consult: {
+    tooEarly: "The room opens 10 minutes before the start. Starting now moves the consult and tells the client.", startNow: "Start now",
+    join: "Join consult", joinAudioOnly: "Join audio-only", clientHere: "{{name}} is here and waiting.", clientNotHere: "{{name}} is not here yet.",
+    microphone: { denied: "Longlead cannot use the microphone, so you cannot join yet.", missing: "No microphone was found, or another app is using it." },
+    camera: { denied: "Longlead cannot use the camera. You can join with audio only.", missing: "No camera was found. You can join with audio only." },
+    selfView: "Your picture", videoOf: "Video of {{name}}", waitingForClient: "Waiting for {{name}} to join", peerMuted: "{{name}} is muted",
+    mute: "Mute", unmute: "Unmute", cameraOn: "Camera", cameraOff: "Camera off", flip: "Flip", chatUnread: "Chat ({{total}})", end: "End",
+    link: { connecting: "Connecting…", good: "Good connection", weak: "Weak connection", reconnecting: "Reconnecting…", failed: "No connection" },
+    cannotConnect: "The video is not connecting. Longlead keeps trying.", phoneInstead: "Phone the client",
+    endTitle: "End this consult?", endForEveryone: "End for everyone", leave: "Leave", stay: "Stay",
+  },
+  notes: {
+    title: "Notes", label: "Clinical notes", placeholder: "Findings and plan. Only your practice sees these.", saved: "Saved", savedLocally: "Saved on this device",
+    storageFull: "Storage full, not saved yet", tooLong: "These notes are over 20,000 characters. They stay on this device until you shorten them.",
+    merged: "A colleague wrote at the same time. Both texts are kept.", lastConsult: "Last consult, {{day}}",
+  },
+  record: {
+    title: "Video consult record", practice: "Practice", pet: "Pet", client: "Client", attendees: "Attended", scheduled: "Scheduled for", started: "Started", ended: "Ended",
+    duration: "Duration", relationship: "Relationship", copy: "Copy record", share: "Share",
+  },
+};

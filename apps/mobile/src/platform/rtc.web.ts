@@ -1,0 +1,3 @@
+import { createBrowserRtcPlatform } from "@longlead/shared/room/browserPlatform";
+
+export const rtcPlatform = createBrowserRtcPlatform(window);

@@ -1,0 +1,3 @@
+require("tsx/cjs");
+
+module.exports = require("../../apps/mobile/app.config.ts").default;

@@ -1,0 +1,19 @@
+import { defineConfig } from "@playwright/test";
+
+import { getLaunchOptions, VIEWPORTS } from "./support/browser";
+
+export default defineConfig({
+  testDir: "journeys",
+  outputDir: "../test-results",
+  globalSetup: "./support/buildApps.ts",
+  fullyParallel: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000, timezoneId: "America/New_York", screenshot: "only-on-failure" },
+  projects: [
+    { name: "tablet", use: { viewport: VIEWPORTS.tablet } },
+    { name: "phone", use: { viewport: VIEWPORTS.phone, hasTouch: true }, grep: /acceptance|@phone/ },
+  ],
+});

@@ -1,0 +1,39 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+import type { SignInResult } from "@longlead/shared/schemas/auth";
+import type { CompanionLink } from "@longlead/shared/schemas/companion";
+import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
+
+export const VIEWPORTS = {
+  tablet: { width: 1180, height: 820 },
+  portrait: { width: 820, height: 1180 },
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 640 },
+};
+
+export const ALL_PERMISSIONS = ["camera", "microphone", "screen-wake-lock", "clipboard-read", "clipboard-write"];
+
+export function findChromium(): string {
+  const candidates = (process.env.PATH ?? "").split(delimiter).flatMap((directory) => ["chromium", "chromium-browser"].map((name) => join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH");
+  return executablePath;
+}
+
+export function getLaunchOptions(cameraCount = 2): LaunchOptions {
+  return { executablePath: findChromium(), args: [`--use-fake-device-for-media-stream=device-count=${cameraCount}`, "--allow-loopback-in-peer-connection"] };
+}
+
+function buildStorageState(origin: string, entries: Record<string, string>): BrowserContextOptions["storageState"] {
+  return { cookies: [], origins: [{ origin, localStorage: Object.entries(entries).map(([name, value]) => ({ name, value })) }] };
+}
+
+/** What the console stores after a sign-in. */
+export function buildConsoleState(origin: string, { token, ...account }: SignInResult, practiceId: string | null) {
+  return buildStorageState(origin, { "member-token": token, "installation\\account": JSON.stringify({ ...account, practiceId }) });
+}
+
+export function buildCompanionState(origin: string, link: CompanionLink) {
+  return buildStorageState(origin, { "companion/device/link": JSON.stringify(link) });
+}
