@@ -8,7 +8,8 @@ import { createServer, type ViteDevServer } from "vite";
 
 import { findFreePort, LOOPBACK } from "./support/httpServer";
 
-const resolvePath = (relativePath: string): string => fileURLToPath(new URL(relativePath, import.meta.url));
+const resolvePath = (relativePath: string): string =>
+  fileURLToPath(new URL(relativePath, import.meta.url));
 
 export interface Metro {
   url: string;
@@ -17,7 +18,12 @@ export interface Metro {
 }
 
 export function startVite(root: string, base: string, httpServer: Server): Promise<ViteDevServer> {
-  return createServer({ root: resolvePath(root), base, logLevel: "warn", server: { middlewareMode: true, hmr: { server: httpServer } } });
+  return createServer({
+    root: resolvePath(root),
+    base,
+    logLevel: "warn",
+    server: { middlewareMode: true, hmr: { server: httpServer } },
+  });
 }
 
 /** Metro stops when this process exits. */
@@ -26,11 +32,28 @@ export async function startMetro(serverUrl: string, isOnLan: boolean): Promise<M
   const port = isOnLan ? 8081 : await findFreePort();
   const url = `http://${LOOPBACK}:${port}`;
   const expoCli = createRequire(import.meta.url).resolve("expo/bin/cli");
-  const child = spawn(process.execPath, ["--dns-result-order=ipv4first", expoCli, "start", "--port", String(port), isOnLan ? "--lan" : "--localhost"], {
-    cwd: resolvePath("mobile"),
-    stdio: ["ignore", "inherit", "inherit"],
-    env: { ...process.env, EXPO_PUBLIC_SERVER_URL: serverUrl, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
-  });
+  const child = spawn(
+    process.execPath,
+    [
+      "--dns-result-order=ipv4first",
+      expoCli,
+      "start",
+      "--port",
+      String(port),
+      isOnLan ? "--lan" : "--localhost",
+    ],
+    {
+      cwd: resolvePath("mobile"),
+      stdio: ["ignore", "inherit", "inherit"],
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_SERVER_URL: serverUrl,
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_UNSTABLE_HEADLESS: "1",
+      },
+    },
+  );
   process.once("exit", () => child.kill());
 
   async function waitForPage(): Promise<string> {

@@ -11,9 +11,19 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",
-  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000, timezoneId: "America/New_York", screenshot: "only-on-failure" },
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 20_000,
+    timezoneId: "America/New_York",
+    screenshot: "only-on-failure",
+  },
   projects: [
     { name: "tablet", use: { viewport: VIEWPORTS.tablet } },
-    { name: "phone", use: { viewport: VIEWPORTS.phone, hasTouch: true }, grep: /acceptance|@phone/ },
+    {
+      name: "phone",
+      use: { viewport: VIEWPORTS.phone, hasTouch: true },
+      grep: /acceptance|@phone/,
+    },
+    { name: "keyboard", use: { viewport: VIEWPORTS.tablet }, grep: /@keyboard/ },
   ],
 });

@@ -12,14 +12,22 @@ export default defineConfig({
     VitePWA({
       registerType: "autoUpdate",
       injectRegister: "script-defer",
-      workbox: { globPatterns: ["**/*.{html,js,css}", "**/*-latin-[47]00-*.woff2"] },
+      workbox: {
+        clientsClaim: true,
+        skipWaiting: true,
+        globPatterns: ["**/*.{html,js,css}", "**/*-latin-[47]00-*.woff2"],
+      },
       manifest: {
         name: "Longlead",
         short_name: "Longlead",
         description: "Chat and hold video consults with your veterinary practice.",
         theme_color: palettes.light.card,
         background_color: palettes.light.ground,
-        icons: [192, 512].map((size) => ({ src: `icon-${size}.png`, sizes: `${size}x${size}`, type: "image/png" })),
+        icons: [192, 512].map((size) => ({
+          src: `icon-${size}.png`,
+          sizes: `${size}x${size}`,
+          type: "image/png",
+        })),
       },
     }),
   ],

@@ -4,7 +4,8 @@ import { palettes } from "@longlead/shared/theme/tokens";
 import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "vet.longlead.console";
-const cameraPermission = "Longlead uses the camera for video consults and for photos that you send to clients.";
+const cameraPermission =
+  "Longlead uses the camera for video consults and for photos that you send to clients.";
 const microphonePermission = "Longlead uses the microphone for video consults and voice messages.";
 
 const config: ExpoConfig = {
@@ -20,7 +21,10 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A restored copy of the encrypted storage would have no key.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: `${__dirname}/assets/adaptive-icon.png`, backgroundColor: palettes.light.primary },
+    adaptiveIcon: {
+      foregroundImage: `${__dirname}/assets/adaptive-icon.png`,
+      backgroundColor: palettes.light.primary,
+    },
     permissions: ["android.permission.BLUETOOTH_CONNECT"],
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -32,14 +36,38 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     "expo-web-browser",
-    ["expo-splash-screen", { image: `${__dirname}/assets/mark.png`, imageWidth: 96, backgroundColor: palettes.light.ground, dark: { backgroundColor: palettes.dark.ground } }],
-    ["expo-notifications", { icon: `${__dirname}/assets/adaptive-icon.png`, color: palettes.light.accent }],
+    [
+      "expo-splash-screen",
+      {
+        image: `${__dirname}/assets/mark.png`,
+        imageWidth: 96,
+        backgroundColor: palettes.light.ground,
+        dark: { backgroundColor: palettes.dark.ground },
+      },
+    ],
+    [
+      "expo-notifications",
+      { icon: `${__dirname}/assets/adaptive-icon.png`, color: palettes.light.accent },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
     ["expo-camera", { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ["@config-plugins/react-native-webrtc", { cameraPermission, microphonePermission }],
-    ["expo-image-picker", { cameraPermission, microphonePermission, photosPermission: "Longlead opens your photos so that you can send one to a client." }],
-    ["expo-contacts", { contactsPermission: "Longlead adds recent clients to your contacts, so that your phone shows who is calling." }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission,
+        microphonePermission,
+        photosPermission: "Longlead opens your photos so that you can send one to a client.",
+      },
+    ],
+    [
+      "expo-contacts",
+      {
+        contactsPermission:
+          "Longlead adds recent clients to your contacts, so that your phone shows who is calling.",
+      },
+    ],
   ],
 };
 

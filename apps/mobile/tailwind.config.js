@@ -7,7 +7,9 @@ module.exports = {
   theme: {
     colors: Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
     extend: {
-      borderRadius: Object.fromEntries(Object.entries(radii).map(([name, radius]) => [name, `${radius}px`])),
+      borderRadius: Object.fromEntries(
+        Object.entries(radii).map(([name, radius]) => [name, `${radius}px`]),
+      ),
     },
   },
 };

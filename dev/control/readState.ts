@@ -23,15 +23,38 @@ function listActions({ status, prompt }: Leg): PhoneAction[] {
   return prompt === "recording" ? ["leave_voicemail", "hang_up"] : ["hang_up"];
 }
 
-export async function readControlState(db: Database, { mailbox, telephony: { state } }: Pick<StandIns, "mailbox" | "telephony">): Promise<ControlState> {
+export async function readControlState(
+  db: Database,
+  { mailbox, telephony: { state } }: Pick<StandIns, "mailbox" | "telephony">,
+): Promise<ControlState> {
   return {
-    logins: SAMPLE_LOGINS.map(({ account: { name, email }, description }) => ({ name, email, description })),
+    logins: SAMPLE_LOGINS.map(({ account: { name, email }, description }) => ({
+      name,
+      email,
+      description,
+    })),
     practices: SAMPLE_PRACTICES,
     mails: mailbox.mails.toReversed(),
     handsets: await listHandsets(db),
-    texts: state.texts.map(({ sid, from, to, body, media }) => ({ id: sid, from, to, body, media: media.map((part) => ({ url: `/dev/api/media/${part.sid}`, contentType: part.contentType })) })),
+    texts: state.texts.map(({ sid, from, to, body, media }) => ({
+      id: sid,
+      from,
+      to,
+      body,
+      media: media.map((part) => ({
+        url: `/dev/api/media/${part.sid}`,
+        contentType: part.contentType,
+      })),
+    })),
     calls: state.legs
       .filter((leg) => !isOver(leg))
-      .map((leg) => ({ id: leg.sid, phone: leg.phone, otherParty: leg.phone === leg.to ? leg.from : leg.to, isRinging: leg.status === "ringing", spokenLines: leg.spokenLines, actions: listActions(leg) })),
+      .map((leg) => ({
+        id: leg.sid,
+        phone: leg.phone,
+        otherParty: leg.phone === leg.to ? leg.from : leg.to,
+        isRinging: leg.status === "ringing",
+        spokenLines: leg.spokenLines,
+        actions: listActions(leg),
+      })),
   };
 }

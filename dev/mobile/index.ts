@@ -8,4 +8,8 @@ import { createPushGatewayStandIn } from "./pushGatewayStandIn";
 const { serverUrl } = createProductionServices();
 const controlUrl = `${serverUrl}/dev/api`;
 
-registerApp({ serverUrl, phone: createPhoneStandIn(controlUrl), pushGateway: createPushGatewayStandIn(controlUrl) });
+registerApp({
+  serverUrl,
+  phone: createPhoneStandIn(controlUrl),
+  pushGateway: createPushGatewayStandIn(controlUrl),
+});

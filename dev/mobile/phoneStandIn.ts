@@ -6,7 +6,11 @@ import { askToConfirm } from "@longlead/mobile/src/stores/feedback";
 export function createPhoneStandIn(controlUrl: string): DevicePhone {
   async function postFromOwnPhone(path: string, fields: object): Promise<void> {
     const from = useAccountStore.getState().account?.member.mobileE164 ?? "Unlisted mobile";
-    await fetch(`${controlUrl}/${path}`, { method: "POST", headers: { "Content-Type": "application/json" }, body: JSON.stringify({ ...fields, from }) });
+    await fetch(`${controlUrl}/${path}`, {
+      method: "POST",
+      headers: { "Content-Type": "application/json" },
+      body: JSON.stringify({ ...fields, from }),
+    });
   }
 
   return {
@@ -14,7 +18,14 @@ export function createPhoneStandIn(controlUrl: string): DevicePhone {
     openDialer: (to) => postFromOwnPhone("calls", { to }),
     async composeText({ toE164, body, attachment }) {
       const text = attachment ? `${body} [${attachment.contentType} attached]` : body;
-      if (!(await askToConfirm({ title: "Your phone's composer (stand-in)", text: `To ${toE164}: ${text}`, confirmLabel: "Send text" }))) return "cancelled";
+      if (
+        !(await askToConfirm({
+          title: "Your phone's composer (stand-in)",
+          text: `To ${toE164}: ${text}`,
+          confirmLabel: "Send text",
+        }))
+      )
+        return "cancelled";
       await postFromOwnPhone("texts", { to: toE164, body: text });
       return "sent";
     },

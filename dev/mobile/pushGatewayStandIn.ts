@@ -9,7 +9,9 @@ export function createPushGatewayStandIn(controlUrl: string): PushGateway {
 
   async function collectAlerts(): Promise<PushedAlert[]> {
     if (!registeredToken) return [];
-    const response = await fetch(`${controlUrl}/push/devices/${registeredToken}`, { method: "POST" });
+    const response = await fetch(`${controlUrl}/push/devices/${registeredToken}`, {
+      method: "POST",
+    });
     return (await response.json()) as PushedAlert[];
   }
 
@@ -19,7 +21,8 @@ export function createPushGatewayStandIn(controlUrl: string): PushGateway {
       return Promise.resolve();
     },
     onReceive(handler) {
-      const fireAlerts = async (): Promise<void> => (await collectAlerts().catch(() => [])).forEach(handler);
+      const fireAlerts = async (): Promise<void> =>
+        (await collectAlerts().catch(() => [])).forEach(handler);
       const timer = setInterval(() => void fireAlerts(), POLL_INTERVAL_MS);
       return () => clearInterval(timer);
     },

@@ -13,10 +13,17 @@ function Guide(): ReactElement {
       <h2>Try everything</h2>
       <ol>
         <li>
-          Open the <a href="/" target="_blank">staff console</a> and sign in as <code>okafor@example.org</code>. The code arrives in the mailbox here.
+          Open the{" "}
+          <a href="/" target="_blank">
+            staff console
+          </a>{" "}
+          and sign in as <code>okafor@example.org</code>. The code arrives in the mailbox here.
         </li>
         <li>Text or call the practice from a client's phone here.</li>
-        <li>In the console, open a client and choose Send app invite. Follow the link in their text to open the companion.</li>
+        <li>
+          In the console, open a client and choose Send app invite. Follow the link in their text to
+          open the companion.
+        </li>
         <li>Choose Start video in the console and Join in the companion.</li>
         <li>Choose Call in the console, then answer both phones under Calls.</li>
       </ol>
@@ -46,7 +53,9 @@ function Mailbox({ mails }: ControlState): ReactElement {
   return (
     <section className="card" aria-label="Mailbox">
       <h2>Mailbox</h2>
-      {mails.length === 0 && <p className="quiet">Sign-in codes and booking confirmations appear here.</p>}
+      {mails.length === 0 && (
+        <p className="quiet">Sign-in codes and booking confirmations appear here.</p>
+      )}
       {mails.slice(0, MAX_MAILS).map(({ to, subject, text }, index) => (
         <div key={mails.length - index} className="entry">
           <strong>{subject}</strong>
@@ -64,7 +73,9 @@ export function DevPage(): ReactElement {
     <main className="page">
       <header>
         <h1>Longlead dev page</h1>
-        <p className="quiet">The network, mail, phones and push here are local stand-ins. Nothing leaves this machine.</p>
+        <p className="quiet">
+          The network, mail, phones and push here are local stand-ins. Nothing leaves this machine.
+        </p>
       </header>
       <div className="column">
         <Guide />

@@ -6,7 +6,11 @@ import type { ControlState } from "../control/types";
 const POLL_INTERVAL_MS = 500;
 
 export function sendCommand(path: string, body: object = {}): void {
-  void fetch(`/dev/api/${path}`, { method: "POST", headers: { "Content-Type": "application/json" }, body: JSON.stringify(body) });
+  void fetch(`/dev/api/${path}`, {
+    method: "POST",
+    headers: { "Content-Type": "application/json" },
+    body: JSON.stringify(body),
+  });
 }
 
 /** Null until the first answer, and whenever `npm run dev` is not running. */

@@ -7,7 +7,9 @@ import sharp from "sharp";
 const mark = await readFile("apps/mobile/assets/mark.svg", "utf8");
 // The system rounds an app icon itself, and crops an adaptive icon to its central two thirds.
 const squareMark = mark.replace(/ rx="\d+"/, "");
-const foregroundMark = mark.replace(/<rect[^>]*>/, "").replace('viewBox="0 0 100 100"', 'viewBox="-20 -20 140 140"');
+const foregroundMark = mark
+  .replace(/<rect[^>]*>/, "")
+  .replace('viewBox="0 0 100 100"', 'viewBox="-20 -20 140 140"');
 
 const ICONS = [
   { path: "apps/mobile/assets/mark.png", svg: mark, size: 384 },

@@ -5,11 +5,34 @@ import { MINUTE_MS } from "@longlead/shared/durations";
 import { expect } from "@playwright/test";
 import { ALL_FORMATS, BufferSource, Input } from "mediabunny";
 
-import { createNetworkAccount, createPractice, createScenario, createStaff, SUPPORT_STAFF } from "../support/actors";
+import {
+  createNetworkAccount,
+  createPractice,
+  createScenario,
+  createStaff,
+  SUPPORT_STAFF,
+} from "../support/actors";
 import { getPhone } from "../support/phones";
 import { test } from "./support/fixtures";
 import { isScreenKeptAwake } from "./support/probes";
-import { attachPhoto, confirmRelationship, expectText, fillNewClient, getButton, getChoice, getClientPath, getThreadPath, getTimeline, openSection, pressButton, pressInDialog, recordVoice, sendMessage, signIn, waitUntilCached } from "./support/steps";
+import {
+  attachPhoto,
+  confirmRelationship,
+  expectText,
+  fillNewClient,
+  getButton,
+  getChoice,
+  getClientPath,
+  getThreadPath,
+  getTimeline,
+  openSection,
+  pressButton,
+  pressInDialog,
+  recordVoice,
+  sendMessage,
+  signIn,
+  waitUntilCached,
+} from "./support/steps";
 
 test("acceptance 1: a non-member is rejected and sees no Inbox", async ({ stack, openPage }) => {
   const page = await openPage("/");
@@ -18,7 +41,10 @@ test("acceptance 1: a non-member is rejected and sees no Inbox", async ({ stack,
   await expect(page.getByRole("heading", { name: "Inbox" })).toHaveCount(0);
 });
 
-test("acceptance 2: the first client shows in Client detail while the Inbox stays empty", async ({ stack, openConsole }) => {
+test("acceptance 2: the first client shows in Client detail while the Inbox stays empty", async ({
+  stack,
+  openConsole,
+}) => {
   const page = await openConsole(await createStaff(stack, await createPractice(stack)));
   await pressButton(page, "Add client");
   await fillNewClient(page, "(202) 555-0143");
@@ -29,7 +55,10 @@ test("acceptance 2: the first client shows in Client detail while the Inbox stay
   await expectText(page, "No conversations yet. Add a client to start.");
 });
 
-test("acceptance 3: without a texting number, a text goes from the member's mobile", async ({ stack, openConsole }) => {
+test("acceptance 3: without a texting number, a text goes from the member's mobile", async ({
+  stack,
+  openConsole,
+}) => {
   const { vet, client } = await createScenario(stack, { setup: "provider" });
   const page = await openConsole(vet, getThreadPath(client));
   await expectText(page, "Your mobile number");
@@ -38,7 +67,11 @@ test("acceptance 3: without a texting number, a text goes from the member's mobi
   expect((await vet.getThread(client)).items).toMatchObject([{ channel: "sms", sentAs: "mobile" }]);
 });
 
-test("acceptance 4: with a texting number, a text goes from the practice", async ({ stack, scenario: { practice, vet, client }, openConsole }) => {
+test("acceptance 4: with a texting number, a text goes from the practice", async ({
+  stack,
+  scenario: { practice, vet, client },
+  openConsole,
+}) => {
   const page = await openConsole(vet, getThreadPath(client));
   await expectText(page, "Practice number");
   await sendMessage(page, "How is Biscuit?");
@@ -48,8 +81,18 @@ test("acceptance 4: with a texting number, a text goes from the practice", async
 });
 
 for (const { title, setup, label, callerIdShown } of [
-  { title: "without validation, a call shows the member's mobile", setup: "provider", label: "Your mobile number", callerIdShown: "mobile" },
-  { title: "with validation, a call shows the practice", setup: "full", label: "Practice number", callerIdShown: "practice" },
+  {
+    title: "without validation, a call shows the member's mobile",
+    setup: "provider",
+    label: "Your mobile number",
+    callerIdShown: "mobile",
+  },
+  {
+    title: "with validation, a call shows the practice",
+    setup: "full",
+    label: "Practice number",
+    callerIdShown: "practice",
+  },
 ] as const) {
   test(`acceptance 5: ${title}`, async ({ stack, openConsole }) => {
     const { practice, vet, client } = await createScenario(stack, { setup });
@@ -61,19 +104,31 @@ for (const { title, setup, label, callerIdShown } of [
     await getPhone(stack, vet).acceptCall();
     const clientLeg = await getPhone(stack, client).answerCall();
     expect(clientLeg.from).toBe(callerIdShown === "mobile" ? vet.mobileE164 : practice.numberE164);
-    expect((await vet.api.sendRequest(callsApi.listCalls, {})).items).toMatchObject([{ callerIdShown }]);
+    expect((await vet.api.sendRequest(callsApi.listCalls, {})).items).toMatchObject([
+      { callerIdShown },
+    ]);
   });
 }
 
-test("acceptance 6: support staff cannot start video without a confirmed relationship", async ({ stack, scenario: { practice, vet, client }, openConsole }) => {
-  const page = await openConsole(await createStaff(stack, practice, SUPPORT_STAFF), getClientPath(client));
+test("acceptance 6: support staff cannot start video without a confirmed relationship", async ({
+  stack,
+  scenario: { practice, vet, client },
+  openConsole,
+}) => {
+  const page = await openConsole(
+    await createStaff(stack, practice, SUPPORT_STAFF),
+    getClientPath(client),
+  );
   await pressButton(page, "Start video");
   await expectText(page, "A vet must confirm the relationship");
   await expect(getButton(page, "Confirm relationship")).toHaveCount(0);
   expect((await vet.api.sendRequest(sessionsApi.listSessions, {})).items).toEqual([]);
 });
 
-test("acceptance 7: after a vet confirms, the session goes live and the screen stays awake", async ({ scenario: { vet, client }, openConsole }) => {
+test("acceptance 7: after a vet confirms, the session goes live and the screen stays awake", async ({
+  scenario: { vet, client },
+  openConsole,
+}) => {
   const page = await openConsole(vet, getClientPath(client));
   await confirmRelationship(page);
   await pressButton(page, "Start video");
@@ -83,14 +138,20 @@ test("acceptance 7: after a vet confirms, the session goes live and the screen s
 
   await pressButton(page, "Join consult");
   await expect.poll(() => isScreenKeptAwake(page)).toBe(true);
-  expect((await vet.api.sendRequest(sessionsApi.listSessions, {})).items).toMatchObject([{ status: "live" }]);
+  expect((await vet.api.sendRequest(sessionsApi.listSessions, {})).items).toMatchObject([
+    { status: "live" },
+  ]);
 
   await pressButton(page, "End");
   await pressInDialog(page, "End for everyone");
   await expect.poll(() => isScreenKeptAwake(page)).toBe(false);
 });
 
-test("acceptance 8: a session that nobody joins is missed after 15 minutes", async ({ stack, scenario: { vet, client }, openConsole }) => {
+test("acceptance 8: a session that nobody joins is missed after 15 minutes", async ({
+  stack,
+  scenario: { vet, client },
+  openConsole,
+}) => {
   const session = await vet.bookSession(client);
   const page = await openConsole(vet, `/video/${session.id}`);
   await expectText(page, /^Scheduled$/);
@@ -99,7 +160,11 @@ test("acceptance 8: a session that nobody joins is missed after 15 minutes", asy
   expect((await vet.getSession(session)).status).toBe("missed");
 });
 
-test("acceptance 9: a 30-second voice message goes as MMS audio within 600 KB", async ({ stack, scenario: { vet, client }, openConsole }) => {
+test("acceptance 9: a 30-second voice message goes as MMS audio within 600 KB", async ({
+  stack,
+  scenario: { vet, client },
+  openConsole,
+}) => {
   const page = await openConsole(vet, getThreadPath(client));
   await recordVoice(page, 30);
   await pressButton(page, "Send");
@@ -107,11 +172,20 @@ test("acceptance 9: a 30-second voice message goes as MMS audio within 600 KB", 
   const { bytes, contentType } = (await getPhone(stack, client).waitForText()).media[0]!;
   expect(contentType).toBe("audio/mpeg");
   expect(bytes.length).toBeLessThanOrEqual(600_000);
-  expect(await new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) }).computeDuration()).toBeGreaterThan(25);
-  expect((await vet.getThread(client)).items).toMatchObject([{ channel: "mms", mediaType: "audio" }]);
+  expect(
+    await new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) }).computeDuration(),
+  ).toBeGreaterThan(25);
+  expect((await vet.getThread(client)).items).toMatchObject([
+    { channel: "mms", mediaType: "audio" },
+  ]);
 });
 
-test("acceptance 10: text, photo and voice queue offline, survive a restart, and send on reconnect", async ({ stack, scenario: { vet, client }, openConsole, openCompanion }) => {
+test("acceptance 10: text, photo and voice queue offline, survive a restart, and send on reconnect", async ({
+  stack,
+  scenario: { vet, client },
+  openConsole,
+  openCompanion,
+}) => {
   const companion = await openCompanion(client);
   const page = await openConsole(vet, getThreadPath(client), { serviceWorkers: "allow" });
   await waitUntilCached(page, "firstUnreadAt");
@@ -130,11 +204,18 @@ test("acceptance 10: text, photo and voice queue offline, survive a restart, and
   await stack.startServer();
   await page.context().setOffline(false);
   await expect(getTimeline(page).getByText(/^(Sent|Delivered)$/)).toHaveCount(3);
-  expect((await vet.getThread(client)).items.map(({ mediaType }) => mediaType)).toEqual(["audio", "image", null]);
+  expect((await vet.getThread(client)).items.map(({ mediaType }) => mediaType)).toEqual([
+    "audio",
+    "image",
+    null,
+  ]);
   await expect(companion.locator(".bubble")).toHaveCount(3);
 });
 
-test("acceptance 11: deleting a client removes them from the lists and archives the conversation", async ({ scenario: { vet, client }, openConsole }) => {
+test("acceptance 11: deleting a client removes them from the lists and archives the conversation", async ({
+  scenario: { vet, client },
+  openConsole,
+}) => {
   await vet.sendMessage(client);
   const page = await openConsole(vet, getClientPath(client));
   await pressButton(page, "Edit");

@@ -5,15 +5,30 @@ import { createNetworkAccount, createPractice } from "../support/actors";
 import { getPhone } from "../support/phones";
 import { test } from "./support/fixtures";
 import { expectPictureAndSound } from "./support/probes";
-import { confirmRelationship, expectText, fillNewClient, getField, getTimeline, joinAsClient, pressButton, pressInDialog, sendMessage, signIn } from "./support/steps";
+import {
+  activateControl,
+  confirmRelationship,
+  expectText,
+  fillField,
+  fillNewClient,
+  getTimeline,
+  joinAsClient,
+  pressButton,
+  pressInDialog,
+  sendMessage,
+  signIn,
+} from "./support/steps";
 
-test("a vet signs in, adds a client, then texts, chats, phones and holds a consult @phone", async ({ stack, openPage }) => {
+test("a vet signs in, adds a client, then texts, chats, phones and holds a consult @phone @keyboard", async ({
+  stack,
+  openPage,
+}) => {
   const practice = await createPractice(stack);
   const account = createNetworkAccount(stack);
   await addMember(practice.scope, { networkMemberId: account.sub, email: null });
   const clientPhone = getPhone(stack, { mobileE164: "+12025550143" });
   const page = await openPage("/");
-  const openClientDetail = () => page.getByRole("link", { name: "Dana Whitlock" }).click();
+  const openClientDetail = () => activateControl(page.getByRole("link", { name: "Dana Whitlock" }));
 
   await test.step("sign in and add a client", async () => {
     await signIn(page, stack, account.email);
@@ -72,7 +87,7 @@ test("a vet signs in, adds a client, then texts, chats, phones and holds a consu
 
   await test.step("save the notes", async () => {
     await pressButton(page, "Notes");
-    await getField(page, "Clinical notes").fill("Incision closed and dry.");
+    await fillField(page, "Clinical notes", "Incision closed and dry.");
     await pressButton(page, "Close");
     await pressButton(page, "End");
     await pressInDialog(page, "End for everyone");

@@ -5,7 +5,13 @@ import { addMember } from "@longlead/server/practices/setup";
 import { clientsApi } from "@longlead/shared/api/clients";
 import { expect, type Page } from "@playwright/test";
 
-import { createNetworkAccount, createPractice, createScenario, createStaff, signInStaff } from "../support/actors";
+import {
+  createNetworkAccount,
+  createPractice,
+  createScenario,
+  createStaff,
+  signInStaff,
+} from "../support/actors";
 import { VIEWPORTS } from "../support/browser";
 import { getPhone } from "../support/phones";
 import type { Stack } from "../support/stack";
@@ -13,7 +19,20 @@ import { waitUntil } from "../support/wait";
 import { test } from "./support/fixtures";
 import { enlargeText, inspectScreen } from "./support/inspect";
 import { expectMovingPicture } from "./support/probes";
-import { expectText, getButton, getChoice, getClientPath, getField, getThreadPath, getTimeline, openSection, pressButton, pressInDialog, sendMessage, signIn } from "./support/steps";
+import {
+  expectText,
+  getButton,
+  getChoice,
+  getClientPath,
+  getField,
+  getThreadPath,
+  getTimeline,
+  openSection,
+  pressButton,
+  pressInDialog,
+  sendMessage,
+  signIn,
+} from "./support/steps";
 
 const LONG_NAME = "Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh";
 
@@ -32,15 +51,23 @@ async function inspectWhenShown(page: Page, name: string, text: string | RegExp)
 
 for (const { name, viewport, isDark, hasLongNames, hasLargeText } of VARIANTS) {
   test.describe(name, () => {
-    test.use({ viewport, colorScheme: isDark ? "dark" : "light", initScript: hasLargeText ? `(${enlargeText.toString()})()` : "" });
+    test.use({
+      viewport,
+      colorScheme: isDark ? "dark" : "light",
+      initScript: hasLargeText ? `(${enlargeText.toString()})()` : "",
+    });
 
     async function prepareBusyPractice(stack: Stack) {
       await prepareSamples(stack.context, stack, "America/New_York");
       const vet = await signInStaff(stack, VET.account);
-      const dana = (await vet.api.sendRequest(clientsApi.listClients, { query: { q: "dana" } })).items[0]!;
+      const dana = (await vet.api.sendRequest(clientsApi.listClients, { query: { q: "dana" } }))
+        .items[0]!;
       if (hasLongNames) {
         const pets = dana.pets.map((pet) => ({ ...pet, name: `${pet.name} ${LONG_NAME}` }));
-        await vet.api.sendRequest(clientsApi.updateClient, { id: dana.id, body: { lastName: LONG_NAME, email: `${LONG_NAME}@example.com`, pets } });
+        await vet.api.sendRequest(clientsApi.updateClient, {
+          id: dana.id,
+          body: { lastName: LONG_NAME, email: `${LONG_NAME}@example.com`, pets },
+        });
       }
       return { vet, dana };
     }
@@ -118,28 +145,47 @@ for (const { name, viewport, isDark, hasLongNames, hasLargeText } of VARIANTS) {
       await inspectScreen(page, "consult");
       await inspectScreen(companion, "companion-consult");
       await pressButton(page, "Notes");
-      await getField(page, "Clinical notes").fill("Day 9 after lump removal. Incision closed and dry.\n\nPlan: cone for five more days.");
+      await getField(page, "Clinical notes").fill(
+        "Day 9 after lump removal. Incision closed and dry.\n\nPlan: cone for five more days.",
+      );
       await inspectWhenShown(page, "consult-notes", /^Saved$/);
       await pressButton(page, "Close");
       await pressButton(page, "Chat");
+      await expect(getButton(page, "Send")).toBeInViewport({ ratio: 1 });
       await inspectWhenShown(page, "consult-chat", "is starting now");
     });
 
     test("signing in, and an empty practice", async ({ stack, openPage }) => {
-      await inspectWhenShown(await openPage("/companion/"), "companion-link", "Link to my practice");
+      await inspectWhenShown(
+        await openPage("/companion/"),
+        "companion-link",
+        "Link to my practice",
+      );
       const account = createNetworkAccount(stack, { phone_number: undefined });
       const page = await openPage("/");
       await inspectWhenShown(page, "sign-in", "Sign in with your network");
       await signIn(page, stack, account.email);
       await inspectWhenShown(page, "no-practice", "No practice yet");
-      for (const practiceName of ["New Leaf Animal Clinic", hasLongNames ? LONG_NAME : "Stonefield Farm Vets"]) {
-        await addMember((await createPractice(stack, { name: practiceName, setup: "none" })).scope, { networkMemberId: account.sub, email: null });
+      for (const practiceName of [
+        "New Leaf Animal Clinic",
+        hasLongNames ? LONG_NAME : "Stonefield Farm Vets",
+      ]) {
+        await addMember(
+          (await createPractice(stack, { name: practiceName, setup: "none" })).scope,
+          { networkMemberId: account.sub, email: null },
+        );
       }
       await pressButton(page, "Check again");
       await inspectWhenShown(page, "practices", "Choose a practice");
 
       await pressButton(page, /^New Leaf/);
-      for (const [section, text] of [["Inbox", "No conversations"], ["Video", "No video"], ["Calls", "No calls"], ["Settings", "Not validated"], ["Clients", "No clients"]] as const) {
+      for (const [section, text] of [
+        ["Inbox", "No conversations"],
+        ["Video", "No video"],
+        ["Calls", "No calls"],
+        ["Settings", "Not validated"],
+        ["Clients", "No clients"],
+      ] as const) {
         await openSection(page, section);
         await inspectWhenShown(page, `${section.toLowerCase()}-empty`, text);
       }
@@ -153,14 +199,19 @@ for (const { name, viewport, isDark, hasLongNames, hasLargeText } of VARIANTS) {
       const page = await openConsole(await createStaff(stack, practice), "/settings");
       await expectText(page, "Caller validation");
       let isHeld = true;
-      await page.route("**/api/conversations?*", (route) => waitUntil(() => !isHeld).then(() => route.fulfill({ status: 502 })));
+      await page.route("**/api/conversations?*", (route) =>
+        waitUntil(() => !isHeld).then(() => route.fulfill({ status: 502 })),
+      );
       await openSection(page, "Inbox");
       await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
       await inspectScreen(page, "inbox-loading");
       isHeld = false;
       await inspectWhenShown(page, "inbox-error", "Try again");
 
-      await getPhone(stack, client).sendText(practice, "She has not touched her food since last night.");
+      await getPhone(stack, client).sendText(
+        practice,
+        "She has not touched her food since last night.",
+      );
       stack.telephony.state.faults.undeliverableNumbers.set(client.mobileE164, 30003);
       await vet.sendMessage(client, { body: "Can you send a photo of her bowl?" });
       await page.unrouteAll();

@@ -108,7 +108,6 @@ export function createNetworkAccount(
 
 export const SUPPORT_STAFF = { name: "Sam Rivera", membership_tier: "support" } as const;
 
-
 export async function createStaff(
   stack: Stack,
   practice: TestPractice,

@@ -12,26 +12,55 @@ export const VIEWPORTS = {
   small: { width: 320, height: 640 },
 };
 
-export const ALL_PERMISSIONS = ["camera", "microphone", "screen-wake-lock", "clipboard-read", "clipboard-write"];
+export const ALL_PERMISSIONS = [
+  "camera",
+  "microphone",
+  "screen-wake-lock",
+  "clipboard-read",
+  "clipboard-write",
+];
 
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? "").split(delimiter).flatMap((directory) => ["chromium", "chromium-browser"].map((name) => join(directory, name)));
+  const candidates = (process.env.PATH ?? "")
+    .split(delimiter)
+    .flatMap((directory) => ["chromium", "chromium-browser"].map((name) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH");
   return executablePath;
 }
 
 export function getLaunchOptions(cameraCount = 2): LaunchOptions {
-  return { executablePath: findChromium(), args: [`--use-fake-device-for-media-stream=device-count=${cameraCount}`, "--allow-loopback-in-peer-connection"] };
+  return {
+    executablePath: findChromium(),
+    args: [
+      `--use-fake-device-for-media-stream=device-count=${cameraCount}`,
+      "--allow-loopback-in-peer-connection",
+    ],
+  };
 }
 
-function buildStorageState(origin: string, entries: Record<string, string>): BrowserContextOptions["storageState"] {
-  return { cookies: [], origins: [{ origin, localStorage: Object.entries(entries).map(([name, value]) => ({ name, value })) }] };
+function buildStorageState(
+  origin: string,
+  entries: Record<string, string>,
+): BrowserContextOptions["storageState"] {
+  return {
+    cookies: [],
+    origins: [
+      { origin, localStorage: Object.entries(entries).map(([name, value]) => ({ name, value })) },
+    ],
+  };
 }
 
 /** What the console stores after a sign-in. */
-export function buildConsoleState(origin: string, { token, ...account }: SignInResult, practiceId: string | null) {
-  return buildStorageState(origin, { "member-token": token, "installation\\account": JSON.stringify({ ...account, practiceId }) });
+export function buildConsoleState(
+  origin: string,
+  { token, ...account }: SignInResult,
+  practiceId: string | null,
+) {
+  return buildStorageState(origin, {
+    "member-token": token,
+    "installation\\account": JSON.stringify({ ...account, practiceId }),
+  });
 }
 
 export function buildCompanionState(origin: string, link: CompanionLink) {

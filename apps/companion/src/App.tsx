@@ -1,6 +1,6 @@
-import { companionLinkSchema, type CompanionLink } from "@longlead/shared/schemas/companion";
+import { type CompanionLink, companionLinkSchema } from "@longlead/shared/schemas/companion";
 import { readJson, writeJson } from "@longlead/shared/storage/keyValue";
-import { useState, useSyncExternalStore, type ReactElement } from "react";
+import { type ReactElement, useState, useSyncExternalStore } from "react";
 
 import { HomeScreen } from "./HomeScreen";
 import { LinkScreen } from "./LinkScreen";
@@ -8,7 +8,8 @@ import { openStorage } from "./services/storage";
 
 const LINK_KEY = "link";
 const linkStorage = openStorage("device");
-const readLink = (): CompanionLink | undefined => readJson(linkStorage, LINK_KEY, companionLinkSchema);
+const readLink = (): CompanionLink | undefined =>
+  readJson(linkStorage, LINK_KEY, companionLinkSchema);
 
 function addHashListener(listener: () => void): () => void {
   addEventListener("hashchange", listener);
@@ -35,6 +36,15 @@ export function App(): ReactElement {
     setWasUnlinked(true);
   }
 
-  if (link && !invitedCode) return <HomeScreen key={link.token} link={link} onAccessLost={dropLink} />;
-  return <LinkScreen key={invitedCode} initialCode={invitedCode} wasUnlinked={wasUnlinked} onLinked={storeLink} onCancel={link && clearInvitedCode} />;
+  if (link && !invitedCode)
+    return <HomeScreen key={link.token} link={link} onAccessLost={dropLink} />;
+  return (
+    <LinkScreen
+      key={invitedCode}
+      initialCode={invitedCode}
+      wasUnlinked={wasUnlinked}
+      onLinked={storeLink}
+      onCancel={link && clearInvitedCode}
+    />
+  );
 }

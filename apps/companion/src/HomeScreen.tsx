@@ -1,5 +1,5 @@
 import type { CompanionLink } from "@longlead/shared/schemas/companion";
-import { useEffect, useState, type ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { Composer } from "./chat/Composer";
@@ -8,7 +8,13 @@ import { ConsultCards } from "./consult/ConsultCards";
 import { ConsultScreen } from "./consult/ConsultScreen";
 import { createCompanion } from "./services/companion";
 
-export function HomeScreen({ link, onAccessLost }: { link: CompanionLink; onAccessLost: () => void }): ReactElement {
+export function HomeScreen({
+  link,
+  onAccessLost,
+}: {
+  link: CompanionLink;
+  onAccessLost: () => void;
+}): ReactElement {
   const [companion] = useState(() => createCompanion(link, onAccessLost));
   const [consultId, setConsultId] = useState<string | null>(null);
   const isOffline = useStore(companion.connection.store, ({ status }) => status === "offline");
@@ -17,7 +23,11 @@ export function HomeScreen({ link, onAccessLost }: { link: CompanionLink; onAcce
   return (
     <main className="frame">
       {consultId ? (
-        <ConsultScreen companion={companion} sessionId={consultId} onClose={() => setConsultId(null)} />
+        <ConsultScreen
+          companion={companion}
+          sessionId={consultId}
+          onClose={() => setConsultId(null)}
+        />
       ) : (
         <>
           <header>

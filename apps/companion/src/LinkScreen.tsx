@@ -1,7 +1,7 @@
 import { createApiClient } from "@longlead/shared/api/client";
 import { companionApi } from "@longlead/shared/api/companion";
 import type { CompanionLink } from "@longlead/shared/schemas/companion";
-import { useActionState, useState, type ReactElement } from "react";
+import { type ReactElement, useActionState, useState } from "react";
 
 import { describeError } from "./services/errors";
 
@@ -13,11 +13,21 @@ interface LinkScreenProps {
   onCancel?: () => void;
 }
 
-export function LinkScreen({ initialCode, wasUnlinked, onLinked, onCancel }: LinkScreenProps): ReactElement {
+export function LinkScreen({
+  initialCode,
+  wasUnlinked,
+  onLinked,
+  onCancel,
+}: LinkScreenProps): ReactElement {
   const [code, setCode] = useState(initialCode);
   const [errorText, submitCode, isPending] = useActionState(async () => {
     try {
-      onLinked(await createApiClient({ serverUrl: location.origin }).sendRequest(companionApi.redeemLinkCode, { body: { code } }));
+      onLinked(
+        await createApiClient({ serverUrl: location.origin }).sendRequest(
+          companionApi.redeemLinkCode,
+          { body: { code } },
+        ),
+      );
       return "";
     } catch (error) {
       return describeError(error);
@@ -29,10 +39,22 @@ export function LinkScreen({ initialCode, wasUnlinked, onLinked, onCancel }: Lin
       <img src={`${import.meta.env.BASE_URL}icon-192.png`} alt="" width={76} height={76} />
       <h1>Longlead</h1>
       <p className="quiet">Chat and hold video consults with your veterinary practice.</p>
-      {wasUnlinked && <p className="notice">This device is no longer linked. Ask your practice for a new invite.</p>}
+      {wasUnlinked && (
+        <p className="notice">
+          This device is no longer linked. Ask your practice for a new invite.
+        </p>
+      )}
       <form className="card" action={submitCode}>
         <label htmlFor="code">Link code from your practice's text</label>
-        <input id="code" value={code} onChange={(event) => setCode(event.target.value)} autoCapitalize="characters" autoComplete="one-time-code" spellCheck={false} required />
+        <input
+          id="code"
+          value={code}
+          onChange={(event) => setCode(event.target.value)}
+          autoCapitalize="characters"
+          autoComplete="one-time-code"
+          spellCheck={false}
+          required
+        />
         {errorText && (
           <p role="alert" className="notice danger">
             {errorText}

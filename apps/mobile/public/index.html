@@ -2,13 +2,26 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <title>Longlead</title>
     <style>
-      html, body, #root { height: 100%; }
-      html { color-scheme: light dark; }
-      body { overflow: hidden; }
-      #root { display: flex; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
     </style>
     <script src="/register-service-worker.js" defer></script>
   </head>

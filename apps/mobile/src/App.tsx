@@ -11,7 +11,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashBoundary } from "@/features/frame/CrashBoundary";
 import { devicePhone } from "@/platform/phone";
 import { getServerUrl } from "@/platform/runtime";
-import { ServicesContext, type Services } from "@/services/services";
+import { type Services, ServicesContext } from "@/services/services";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 
 const routeModules = require.context("../app");

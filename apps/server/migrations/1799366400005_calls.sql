@@ -32,6 +32,7 @@ CREATE TABLE call_logs (
   created_at timestamptz(3) NOT NULL,
   dialed_at timestamptz(3),
   connected_at timestamptz(3),
+  created_revision bigint NOT NULL,
   revision bigint NOT NULL,
   PRIMARY KEY (id, practice_id),
   FOREIGN KEY (conversation_id, practice_id) REFERENCES conversations,

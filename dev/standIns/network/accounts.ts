@@ -13,5 +13,12 @@ export interface NetworkAccount {
 
 /** What the server's adapter would report for this account, for skipping the sign-in pages. */
 export function toNetworkProfile(account: NetworkAccount): NetworkProfile {
-  return { networkMemberId: account.sub, displayName: account.name, verifiedEmail: account.email, verifiedPhone: account.phone_number ?? null, activeTier: account.membership_tier, refreshToken: null };
+  return {
+    networkMemberId: account.sub,
+    displayName: account.name,
+    verifiedEmail: account.email,
+    verifiedPhone: account.phone_number ?? null,
+    activeTier: account.membership_tier,
+    refreshToken: null,
+  };
 }

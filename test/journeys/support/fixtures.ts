@@ -1,9 +1,21 @@
 import type { Client } from "@longlead/shared/schemas/clients";
-import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from "@playwright/test";
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+  test as base,
+} from "@playwright/test";
 
-import { createScenario, linkCompanion, PRACTICE_NAME, type Scenario, type TestStaff } from "../../support/actors";
+import {
+  createScenario,
+  linkCompanion,
+  PRACTICE_NAME,
+  type Scenario,
+  type TestStaff,
+} from "../../support/actors";
 import { ALL_PERMISSIONS, buildCompanionState, buildConsoleState } from "../../support/browser";
-import { startStack, type Stack } from "../../support/stack";
+import { type Stack, startStack } from "../../support/stack";
 import { installProbes } from "./probes";
 
 /** Chromium itself logs these for every refused or failed request, which many journeys provoke. */
@@ -23,9 +35,21 @@ interface Fixtures {
 }
 
 function collectProblems(context: BrowserContext, problems: string[]): void {
-  context.on("console", (message) => message.type() === "error" && !NETWORK_LOG.test(message.text()) && problems.push(message.text()));
-  context.on("weberror", (webError) => problems.push(webError.error().stack ?? webError.error().message));
-  context.on("request", (request) => EXTERNAL_URL.test(request.url()) && problems.push(`External request: ${request.url()}`));
+  context.on(
+    "console",
+    (message) =>
+      message.type() === "error" &&
+      !NETWORK_LOG.test(message.text()) &&
+      problems.push(message.text()),
+  );
+  context.on("weberror", (webError) =>
+    problems.push(webError.error().stack ?? webError.error().message),
+  );
+  context.on(
+    "request",
+    (request) =>
+      EXTERNAL_URL.test(request.url()) && problems.push(`External request: ${request.url()}`),
+  );
 }
 
 export const test = base.extend<Fixtures>({
@@ -51,7 +75,12 @@ export const test = base.extend<Fixtures>({
   async openPage({ browser, stack, browserProblems, initScript }, use) {
     const contexts: BrowserContext[] = [];
     await use(async (path, options) => {
-      const context = await browser.newContext({ baseURL: stack.url, permissions: ALL_PERMISSIONS, serviceWorkers: "block", ...options });
+      const context = await browser.newContext({
+        baseURL: stack.url,
+        permissions: ALL_PERMISSIONS,
+        serviceWorkers: "block",
+        ...options,
+      });
       contexts.push(context);
       collectProblems(context, browserProblems);
       await context.addInitScript(installProbes);
@@ -64,11 +93,27 @@ export const test = base.extend<Fixtures>({
   },
 
   openConsole: ({ stack, openPage }, use) =>
-    use((staff, path = "/inbox", options) => openPage(path, { storageState: buildConsoleState(options?.baseURL ?? stack.url, staff.signInResult, staff.credentials.practiceId), ...options })),
+    use((staff, path = "/inbox", options) =>
+      openPage(path, {
+        storageState: buildConsoleState(
+          options?.baseURL ?? stack.url,
+          staff.signInResult,
+          staff.credentials.practiceId,
+        ),
+        ...options,
+      }),
+    ),
 
   openCompanion: ({ stack, openPage }, use) =>
     use(async (client, options) => {
       const { credentials } = await linkCompanion(stack, client);
-      return openPage("/companion/", { storageState: buildCompanionState(stack.url, { ...credentials, conversationId: client.conversationId, practiceName: PRACTICE_NAME }), ...options });
+      return openPage("/companion/", {
+        storageState: buildCompanionState(stack.url, {
+          ...credentials,
+          conversationId: client.conversationId,
+          practiceName: PRACTICE_NAME,
+        }),
+        ...options,
+      });
     }),
 });

@@ -1,32 +1,54 @@
 import { join } from "node:path";
 
-import { expect, test, type Page } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import axe from "axe-core";
 
 /** Lists text that extends past the window's edge, unless a horizontal scroller holds it. */
 function findOverflowingText(): string[] {
-  const isInScroller = (element: Element | null): boolean => element !== null && (getComputedStyle(element).overflowX === "auto" || isInScroller(element.parentElement));
+  const isInScroller = (element: Element | null): boolean =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === "auto" || isInScroller(element.parentElement));
   return [...document.querySelectorAll("body *")]
-    .filter((element) => element.children.length === 0 && element.textContent.trim() && element.checkVisibility() && !isInScroller(element))
-    .filter((element) => element.getBoundingClientRect().right > innerWidth + 1 || element.getBoundingClientRect().left < -1)
+    .filter(
+      (element) =>
+        element.children.length === 0 &&
+        element.textContent.trim() &&
+        element.checkVisibility() &&
+        !isInScroller(element),
+    )
+    .filter(
+      (element) =>
+        element.getBoundingClientRect().right > innerWidth + 1 ||
+        element.getBoundingClientRect().left < -1,
+    )
     .map((element) => element.textContent);
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>("axe.run({ resultTypes: ['violations'] })");
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    "axe.run({ resultTypes: ['violations'] })",
+  );
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        (node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)}`,
+      ),
+    );
 }
 
 /** Runs axe and the overflow check. With SCREENSHOT_DIRECTORY set, it also saves a screenshot. */
 export async function inspectScreen(page: Page, name: string): Promise<void> {
   // Polling lets a fade-in finish, during which the contrast is too low.
-  await expect.configure({ soft: true }).poll(() => findSeriousViolations(page), { message: `axe: ${name}`, timeout: 5000 }).toEqual([]);
+  await expect
+    .configure({ soft: true })
+    .poll(() => findSeriousViolations(page), { message: `axe: ${name}`, timeout: 5000 })
+    .toEqual([]);
   expect.soft(await page.evaluate(findOverflowingText), `overflow: ${name}`).toEqual([]);
   const directory = process.env.SCREENSHOT_DIRECTORY;
-  if (directory) await page.screenshot({ path: join(directory, test.info().titlePath[1]!, `${name}.png`) });
+  if (directory)
+    await page.screenshot({ path: join(directory, test.info().titlePath[1]!, `${name}.png`) });
 }
 
 /** Runs in the page. A browser has no system text size, so this scales each text as a device would. */
@@ -37,7 +59,10 @@ export function enlargeText(): void {
       if (scaledElements.has(element)) continue;
       scaledElements.add(element);
       // These controls cap their own scaling on a device.
-      const factor = element.closest('[role="tab"], [role="radio"]') || parseFloat(element.style.fontSize) > 20 ? 1.2 : 1.5;
+      const factor =
+        element.closest('[role="tab"], [role="radio"]') || parseFloat(element.style.fontSize) > 20
+          ? 1.2
+          : 1.5;
       element.style.fontSize = `${parseFloat(element.style.fontSize) * factor}px`;
       element.style.lineHeight = "1.3";
     }

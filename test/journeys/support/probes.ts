@@ -2,17 +2,30 @@ import { expect, type Page } from "@playwright/test";
 
 declare global {
   interface Window {
-    probes: { peerConnections: RTCPeerConnection[]; tracks: MediaStreamTrack[]; wakeLocks: WakeLockSentinel[]; notifications: Notification[] };
+    probes: {
+      peerConnections: RTCPeerConnection[];
+      tracks: MediaStreamTrack[];
+      wakeLocks: WakeLockSentinel[];
+      notifications: Notification[];
+    };
   }
 }
 
 /** Runs in the page before the app, and records the real objects that the browser hands out. */
 export function installProbes(): void {
   if (!isSecureContext) return;
-  const probes: Window["probes"] = { peerConnections: [], tracks: [], wakeLocks: [], notifications: [] };
+  const probes: Window["probes"] = {
+    peerConnections: [],
+    tracks: [],
+    wakeLocks: [],
+    notifications: [],
+  };
   window.probes = probes;
 
-  function recordInstances<Constructor extends new (...args: any[]) => object>(constructor: Constructor, instances: object[]): Constructor {
+  function recordInstances<Constructor extends new (...args: any[]) => object>(
+    constructor: Constructor,
+    instances: object[],
+  ): Constructor {
     return new Proxy(constructor, {
       construct(Target, args) {
         instances.push(new Target(...args));
@@ -38,7 +51,9 @@ export function installProbes(): void {
 }
 
 export function countLiveTracks(page: Page): Promise<number> {
-  return page.evaluate(() => window.probes.tracks.filter((track) => track.readyState === "live").length);
+  return page.evaluate(
+    () => window.probes.tracks.filter((track) => track.readyState === "live").length,
+  );
 }
 
 export function isScreenKeptAwake(page: Page): Promise<boolean> {
@@ -51,10 +66,17 @@ export async function expectMovingPicture(page: Page, personName: string): Promi
     page.getByLabel(`Video of ${personName}`).evaluate((video: HTMLVideoElement) => {
       const context = new OffscreenCanvas(160, 90).getContext("2d")!;
       context.drawImage(video, 0, 0, 160, 90);
-      return context.getImageData(0, 0, 160, 90).data.reduce((sum, value, index) => (index % 4 === 3 ? sum : sum + value), 0);
+      return context
+        .getImageData(0, 0, 160, 90)
+        .data.reduce((sum, value, index) => (index % 4 === 3 ? sum : sum + value), 0);
     });
   const seenSums = new Set<number>();
-  await expect.poll(async () => [...seenSums.add(await sumPixels())].filter((sum) => sum > 100_000).length, { intervals: [200], timeout: 60_000 }).toBeGreaterThanOrEqual(2);
+  await expect
+    .poll(async () => [...seenSums.add(await sumPixels())].filter((sum) => sum > 100_000).length, {
+      intervals: [200],
+      timeout: 60_000,
+    })
+    .toBeGreaterThanOrEqual(2);
 }
 
 /** The audio energy received so far on each open connection. */
@@ -63,7 +85,12 @@ export function readAudioEnergies(page: Page): Promise<number[]> {
     Promise.all(
       window.probes.peerConnections
         .filter((connection) => connection.signalingState !== "closed")
-        .map(async (connection) => [...(await connection.getStats()).values()].find((entry) => entry.type === "inbound-rtp" && entry.kind === "audio")?.totalAudioEnergy ?? 0),
+        .map(
+          async (connection) =>
+            [...(await connection.getStats()).values()].find(
+              (entry) => entry.type === "inbound-rtp" && entry.kind === "audio",
+            )?.totalAudioEnergy ?? 0,
+        ),
     ),
   );
 }
@@ -71,5 +98,11 @@ export function readAudioEnergies(page: Page): Promise<number[]> {
 export async function expectPictureAndSound(page: Page, ...personNames: string[]): Promise<void> {
   for (const name of personNames) await expectMovingPicture(page, name);
   const initialEnergies = await readAudioEnergies(page);
-  await expect.poll(async () => (await readAudioEnergies(page)).map((energy, index) => energy > initialEnergies[index]!), { timeout: 60_000 }).toEqual(personNames.map(() => true));
+  await expect
+    .poll(
+      async () =>
+        (await readAudioEnergies(page)).map((energy, index) => energy > initialEnergies[index]!),
+      { timeout: 60_000 },
+    )
+    .toEqual(personNames.map(() => true));
 }

@@ -1,5 +1,5 @@
 import type { Client } from "@longlead/shared/schemas/clients";
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Locator, type Page, test } from "@playwright/test";
 
 import { takeMailedCode } from "../../support/networkSignIn";
 import type { Stack } from "../../support/stack";
@@ -10,15 +10,44 @@ export const getThreadPath = (client: Client) => `/inbox/${client.conversationId
 export const getClientPath = (client: Client) => `/clients/${client.id}`;
 
 /** Screens lower in the stack stay mounted but hidden, so every locator matches visible elements only. */
-export const getText = (scope: Scope, text: string | RegExp) => scope.getByText(text).filter({ visible: true }).first();
-export const getButton = (scope: Scope, name: string | RegExp) => scope.getByRole("button", { name, exact: true });
-export const getField = (scope: Scope, name: string) => scope.getByRole("textbox", { name, exact: true });
-export const getChoice = (scope: Scope, name: string | RegExp) => scope.getByRole("radio", { name, exact: true });
+export const getText = (scope: Scope, text: string | RegExp) =>
+  scope.getByText(text).filter({ visible: true }).first();
+export const getButton = (scope: Scope, name: string | RegExp) =>
+  scope.getByRole("button", { name, exact: true });
+export const getField = (scope: Scope, name: string) =>
+  scope.getByRole("textbox", { name, exact: true });
+export const getChoice = (scope: Scope, name: string | RegExp) =>
+  scope.getByRole("radio", { name, exact: true });
 export const getDialog = (page: Page) => page.getByRole("dialog").last();
 export const getTimeline = (page: Page) => page.getByRole("log");
 
-export const pressButton = (scope: Scope, name: string | RegExp) => getButton(scope, name).click();
-export const pressInDialog = (page: Page, name: string | RegExp) => pressButton(getDialog(page), name);
+async function focusWithTab(target: Locator): Promise<void> {
+  await expect(target).toBeEnabled();
+  for (let pressCount = 0; pressCount < 200; pressCount += 1) {
+    if (await target.evaluate((element) => element === document.activeElement)) return;
+    await target.page().keyboard.press("Tab");
+  }
+  throw new Error(`Tab does not reach ${target}`);
+}
+
+const isKeyboardOnly = () => test.info().project.name === "keyboard";
+
+export async function activateControl(target: Locator): Promise<void> {
+  if (!isKeyboardOnly()) return target.click();
+  await focusWithTab(target);
+  await target.page().keyboard.press("Enter");
+}
+
+export async function fillField(page: Page, name: string, value: string): Promise<void> {
+  if (!isKeyboardOnly()) return getField(page, name).fill(value);
+  await focusWithTab(getField(page, name));
+  await page.keyboard.type(value);
+}
+
+export const pressButton = (scope: Scope, name: string | RegExp) =>
+  activateControl(getButton(scope, name));
+export const pressInDialog = (page: Page, name: string | RegExp) =>
+  pressButton(getDialog(page), name);
 
 export async function expectText(scope: Scope, text: string | RegExp): Promise<void> {
   await expect(getText(scope, text)).toBeVisible();
@@ -40,28 +69,39 @@ export async function signIn(page: Page, stack: Stack, email: string): Promise<v
   await popup.getByLabel("E-mail").fill(email);
   await pressButton(popup, "Mail me a code");
   await popup.getByLabel("Code").fill(await takeMailedCode(stack, email));
-  await Promise.all([popup.waitForEvent("close"), getButton(popup, "Sign in").click({ noWaitAfter: true })]);
+  await Promise.all([
+    popup.waitForEvent("close"),
+    getButton(popup, "Sign in").click({ noWaitAfter: true }),
+  ]);
 }
 
 export async function sendMessage(page: Page, body: string): Promise<void> {
-  await getField(page, "Message").fill(body);
+  await fillField(page, "Message", body);
   await pressButton(page, "Send");
 }
 
 export async function fillNewClient(page: Page, mobile: string): Promise<void> {
-  await getField(page, "First name").fill("Dana");
-  await getField(page, "Last name").fill("Whitlock");
-  await getField(page, "Mobile number").fill(mobile);
+  await fillField(page, "First name", "Dana");
+  await fillField(page, "Last name", "Whitlock");
+  await fillField(page, "Mobile number", mobile);
   await pressButton(page, "Add pet");
-  await getField(page, "Pet's name").fill("Biscuit");
-  await getChoice(page, "Dog").click();
+  await fillField(page, "Pet's name", "Biscuit");
+  await activateControl(getChoice(page, "Dog"));
 }
 
 /** `openChooser` performs the presses that make the page ask for a file. */
-export async function chooseFile(page: Page, file: Buffer | string, openChooser: () => Promise<void>): Promise<void> {
+export async function chooseFile(
+  page: Page,
+  file: Buffer | string,
+  openChooser: () => Promise<void>,
+): Promise<void> {
   const chooserOpening = page.waitForEvent("filechooser");
   await openChooser();
-  await (await chooserOpening).setFiles(typeof file === "string" ? file : { name: "photo.jpg", mimeType: "image/jpeg", buffer: file });
+  await (
+    await chooserOpening
+  ).setFiles(
+    typeof file === "string" ? file : { name: "photo.jpg", mimeType: "image/jpeg", buffer: file },
+  );
 }
 
 export async function attachPhoto(page: Page, file: Buffer | string): Promise<void> {
@@ -70,7 +110,12 @@ export async function attachPhoto(page: Page, file: Buffer | string): Promise<vo
 }
 
 export async function waitForRecordedSeconds(page: Page, seconds: number): Promise<void> {
-  await expect.poll(async () => Number((await page.getByRole("timer").innerText()).split(":")[1]), { intervals: [100], timeout: 60_000 }).toBeGreaterThanOrEqual(seconds);
+  await expect
+    .poll(async () => Number((await page.getByRole("timer").innerText()).split(":")[1]), {
+      intervals: [100],
+      timeout: 60_000,
+    })
+    .toBeGreaterThanOrEqual(seconds);
 }
 
 export async function recordVoice(page: Page, seconds: number): Promise<void> {
@@ -83,7 +128,7 @@ export async function recordVoice(page: Page, seconds: number): Promise<void> {
 
 export async function confirmRelationship(page: Page): Promise<void> {
   await pressButton(page, "Confirm relationship");
-  await getField(page, "Note (optional)").fill("Examined in person.");
+  await fillField(page, "Note (optional)", "Examined in person.");
   await pressInDialog(page, "I confirm");
 }
 

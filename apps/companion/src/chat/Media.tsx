@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 
 interface MediaProps {
   isPhoto: boolean;
@@ -26,7 +26,13 @@ export function Media({ isPhoto, aspectRatio, loadUri }: MediaProps): ReactEleme
   }
   if (!isPhoto) return <audio controls src={uri} aria-label="Voice message" />;
   return (
-    <a className="photo" href={uri} target="_blank" rel="noreferrer" style={{ aspectRatio: aspectRatio ?? 1 }}>
+    <a
+      className="photo"
+      href={uri}
+      target="_blank"
+      rel="noreferrer"
+      style={{ aspectRatio: aspectRatio ?? 1 }}
+    >
       {uri && <img src={uri} alt="Photo" />}
     </a>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 
 import type { Companion } from "../services/companion";
@@ -23,16 +23,26 @@ export function MessageList({ companion }: { companion: Companion }): ReactEleme
     <div className="messages" role="log" aria-label="Conversation" tabIndex={0}>
       <div>
         {olderCursor && (
-          <button className="tinted" onClick={() => runAction(companion.history.loadOlderMessages())}>
+          <button
+            className="tinted"
+            onClick={() => runAction(companion.history.loadOlderMessages())}
+          >
             Earlier messages
           </button>
         )}
-        {sortedMessages.length + entries.length === 0 && <p className="quiet">No messages yet. Write to your practice below.</p>}
+        {sortedMessages.length + entries.length === 0 && (
+          <p className="quiet">No messages yet. Write to your practice below.</p>
+        )}
         {sortedMessages.map((message) => (
           <MessageBubble key={message.id} companion={companion} message={message} />
         ))}
         {entries.map((entry) => (
-          <UnsentBubble key={`unsent-${entry.id}`} companion={companion} entry={entry} onDiscard={() => runAction(companion.outbox.discardEntry(entry.id))} />
+          <UnsentBubble
+            key={`unsent-${entry.id}`}
+            companion={companion}
+            entry={entry}
+            onDiscard={() => runAction(companion.outbox.discardEntry(entry.id))}
+          />
         ))}
         {typist && <p className="meta">{typist.typistName} is typing…</p>}
         {errorText && (

@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@longlead/shared/durations";
 import { compareStrings } from "@longlead/shared/realtime/records";
 import { getTimingBlocker, isSessionOpen } from "@longlead/shared/rules/sessionState";
-import { useEffect, useState, type ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { formatMoment } from "../formatMoment";
@@ -9,7 +9,15 @@ import type { Companion } from "../services/companion";
 
 const MAX_CARDS = 3;
 
-export function ConsultCards({ companion, isOffline, onJoin }: { companion: Companion; isOffline: boolean; onJoin: (sessionId: string) => void }): ReactElement[] {
+export function ConsultCards({
+  companion,
+  isOffline,
+  onJoin,
+}: {
+  companion: Companion;
+  isOffline: boolean;
+  onJoin: (sessionId: string) => void;
+}): ReactElement[] {
   const sessions = useStore(companion.history.store, (state) => state.sessions);
   const [now, setNow] = useState(Date.now);
   useEffect(() => {

@@ -2,7 +2,7 @@ import { companionApi } from "@longlead/shared/api/companion";
 import { createBrowserRtcPlatform } from "@longlead/shared/room/browserPlatform";
 import { createRoom } from "@longlead/shared/room/room";
 import { isSessionOpen } from "@longlead/shared/rules/sessionState";
-import { useEffect, useState, type ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import type { Companion } from "../services/companion";
@@ -26,7 +26,14 @@ function ClosedNotice({ text, onClose }: { text: string; onClose: () => void }):
 
 function ConsultRoom({ companion, sessionId, onClose }: ConsultProps): ReactElement {
   const { api, connection } = companion;
-  const [room] = useState(() => createRoom({ sessionId, connection, platform: createBrowserRtcPlatform(window), requestAdmission: () => api.sendRequest(companionApi.joinSession, { id: sessionId }) }));
+  const [room] = useState(() =>
+    createRoom({
+      sessionId,
+      connection,
+      platform: createBrowserRtcPlatform(window),
+      requestAdmission: () => api.sendRequest(companionApi.joinSession, { id: sessionId }),
+    }),
+  );
   const { phase, closeError } = useStore(room.store);
 
   useEffect(() => {
@@ -38,13 +45,30 @@ function ConsultRoom({ companion, sessionId, onClose }: ConsultProps): ReactElem
     };
   }, [room, connection, sessionId]);
 
-  if (phase === "closed") return <ClosedNotice text={closeError?.message ?? "You left the consult."} onClose={onClose} />;
-  return phase === "joined" ? <InCall companion={companion} room={room} /> : <Preview room={room} onClose={onClose} />;
+  if (phase === "closed")
+    return <ClosedNotice text={closeError?.message ?? "You left the consult."} onClose={onClose} />;
+  return phase === "joined" ? (
+    <InCall companion={companion} room={room} />
+  ) : (
+    <Preview room={room} onClose={onClose} />
+  );
 }
 
 /** Unmounting the room when the session closes is what stops the camera. */
 export function ConsultScreen(props: ConsultProps): ReactElement {
-  const session = useStore(props.companion.history.store, ({ sessions }) => sessions[props.sessionId]);
+  const session = useStore(
+    props.companion.history.store,
+    ({ sessions }) => sessions[props.sessionId],
+  );
   if (session && isSessionOpen(session)) return <ConsultRoom {...props} />;
-  return <ClosedNotice text={session?.status === "cancelled" ? "Your practice cancelled this consult." : "This consult is over."} onClose={props.onClose} />;
+  return (
+    <ClosedNotice
+      text={
+        session?.status === "cancelled"
+          ? "Your practice cancelled this consult."
+          : "This consult is over."
+      }
+      onClose={props.onClose}
+    />
+  );
 }

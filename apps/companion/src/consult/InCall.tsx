@@ -2,7 +2,7 @@ import { holdWakeLock } from "@longlead/shared/room/browserPlatform";
 import { getWorstLinkStatus } from "@longlead/shared/room/mesh";
 import type { Room } from "@longlead/shared/room/room";
 import { mdiChatOutline, mdiPhoneHangupOutline } from "@mdi/js";
-import { useEffect, useState, type ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { Composer } from "../chat/Composer";
@@ -44,8 +44,18 @@ export function InCall({ companion, room }: { companion: Companion; room: Room }
         </div>
         <div className="controls">
           <MediaControls media={room.media} />
-          <IconButton iconPath={mdiChatOutline} label="Chat" aria-pressed={isChatOpen} onClick={() => setIsChatOpen(!isChatOpen)} />
-          <IconButton iconPath={mdiPhoneHangupOutline} label="Leave" className="leave" onClick={room.leaveRoom} />
+          <IconButton
+            iconPath={mdiChatOutline}
+            label="Chat"
+            aria-pressed={isChatOpen}
+            onClick={() => setIsChatOpen(!isChatOpen)}
+          />
+          <IconButton
+            iconPath={mdiPhoneHangupOutline}
+            label="Leave"
+            className="leave"
+            onClick={room.leaveRoom}
+          />
         </div>
       </div>
       {isChatOpen && (

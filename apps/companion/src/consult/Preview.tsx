@@ -3,7 +3,7 @@ import { SECOND_MS } from "@longlead/shared/durations";
 import { isReadyToJoin, type LocalMediaState } from "@longlead/shared/room/localMedia";
 import type { Room } from "@longlead/shared/room/room";
 import { mdiClose } from "@mdi/js";
-import { useEffect, useState, type ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { IconButton } from "../IconButton";
@@ -15,9 +15,11 @@ import { SelfView } from "./Video";
 const WAITING_RETRY_MS = 3 * SECOND_MS;
 
 function describeDeviceProblem({ microphone, camera }: LocalMediaState): string | null {
-  if (microphone === "denied") return "Allow the microphone in your browser's settings for this site, then try again.";
+  if (microphone === "denied")
+    return "Allow the microphone in your browser's settings for this site, then try again.";
   if (microphone === "missing") return "No microphone was found, or another app is using it.";
-  if (camera === "denied") return "The camera is blocked in your browser's settings. You can join with audio only.";
+  if (camera === "denied")
+    return "The camera is blocked in your browser's settings. You can join with audio only.";
   return camera === "missing" ? "No camera was found. You can join with audio only." : null;
 }
 
@@ -35,7 +37,11 @@ export function Preview({ room, onClose }: { room: Room; onClose: () => void }):
 
   return (
     <div className="stage preview">
-      <h1 aria-live="polite">{isWaiting ? "Your practice knows you are here. Please wait." : "Check your camera and sound"}</h1>
+      <h1 aria-live="polite">
+        {isWaiting
+          ? "Your practice knows you are here. Please wait."
+          : "Check your camera and sound"}
+      </h1>
       <div className="tiles">
         <SelfView media={room.media} />
       </div>
@@ -54,7 +60,10 @@ export function Preview({ room, onClose }: { room: Room; onClose: () => void }):
         <MediaControls media={room.media} />
         <IconButton iconPath={mdiClose} label="Back to the chat" onClick={onClose} />
       </div>
-      <button disabled={isWaiting || !isReadyToJoin(mediaState)} onClick={() => void room.joinRoom().catch(setJoinError)}>
+      <button
+        disabled={isWaiting || !isReadyToJoin(mediaState)}
+        onClick={() => void room.joinRoom().catch(setJoinError)}
+      >
         Join consult
       </button>
     </div>

@@ -1,8 +1,11 @@
 import { isSendingVideo, type LocalMedia } from "@longlead/shared/room/localMedia";
-import { useEffect, useRef, type ComponentProps, type ReactElement } from "react";
+import { type ComponentProps, type ReactElement, useEffect, useRef } from "react";
 import { useStore } from "zustand";
 
-export function Video({ stream, ...props }: ComponentProps<"video"> & { stream: MediaStream | null }): ReactElement {
+export function Video({
+  stream,
+  ...props
+}: ComponentProps<"video"> & { stream: MediaStream | null }): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     if (videoRef.current) videoRef.current.srcObject = stream;
@@ -12,5 +15,12 @@ export function Video({ stream, ...props }: ComponentProps<"video"> & { stream: 
 
 export function SelfView({ media }: { media: LocalMedia }): ReactElement {
   const state = useStore(media.store);
-  return <Video muted aria-label="Your picture" stream={isSendingVideo(state) ? state.stream : null} className={state.facingMode === "user" ? "self mirrored" : "self"} />;
+  return (
+    <Video
+      muted
+      aria-label="Your picture"
+      stream={isSendingVideo(state) ? state.stream : null}
+      className={state.facingMode === "user" ? "self mirrored" : "self"}
+    />
+  );
 }

@@ -1,12 +1,12 @@
-import { createApiClient, type ApiClient } from "@longlead/shared/api/client";
+import { type ApiClient, createApiClient } from "@longlead/shared/api/client";
 import { companionApi } from "@longlead/shared/api/companion";
+import { createDrafts, type Drafts } from "@longlead/shared/outbox/drafts";
 import { createOutbox, type Outbox } from "@longlead/shared/outbox/outbox";
-import { createConnection, type Connection } from "@longlead/shared/realtime/connection";
+import { type Connection, createConnection } from "@longlead/shared/realtime/connection";
 import { COMPANION_NAMESPACE, type CompanionProtocol } from "@longlead/shared/realtime/events";
 import { createTypingTracker, type TypingTracker } from "@longlead/shared/realtime/typing";
-import { MAX_RECEIPT_IDS, type CompanionLink } from "@longlead/shared/schemas/companion";
-import { createBlobStore, type BlobStore } from "@longlead/shared/storage/blobStore";
-import { createDrafts, type Drafts } from "@longlead/shared/outbox/drafts";
+import { type CompanionLink, MAX_RECEIPT_IDS } from "@longlead/shared/schemas/companion";
+import { type BlobStore, createBlobStore } from "@longlead/shared/storage/blobStore";
 import { clear, createStore, del, get, set } from "idb-keyval";
 
 import { createHistory, type History } from "./history";
@@ -26,10 +26,16 @@ export interface Companion {
   open(): () => void;
 }
 
-export function createCompanion({ token, conversationId }: CompanionLink, onAccessLost: () => void): Companion {
+export function createCompanion(
+  { token, conversationId }: CompanionLink,
+  onAccessLost: () => void,
+): Companion {
   const credentials = { token };
   const storage = openStorage(conversationId);
-  const files = createBlobStore({ createStore, get, set, del, clear }, `longlead-companion-${conversationId}`);
+  const files = createBlobStore(
+    { createStore, get, set, del, clear },
+    `longlead-companion-${conversationId}`,
+  );
   const typing = createTypingTracker();
 
   function handleAccessLoss(): void {
@@ -37,7 +43,11 @@ export function createCompanion({ token, conversationId }: CompanionLink, onAcce
     onAccessLost();
   }
 
-  const api = createApiClient({ serverUrl: location.origin, credentials, onAccessLost: handleAccessLoss });
+  const api = createApiClient({
+    serverUrl: location.origin,
+    credentials,
+    onAccessLost: handleAccessLoss,
+  });
   const history = createHistory(api, storage, (id) => outbox.acknowledgeMessage(id));
 
   async function confirmDelivery(): Promise<void> {
@@ -55,7 +65,8 @@ export function createCompanion({ token, conversationId }: CompanionLink, onAcce
     url: location.origin + COMPANION_NAMESPACE,
     credentials,
     onAccessLost: handleAccessLoss,
-    onHeartbeat: (revision) => void history.catchUp(revision).then(confirmDelivery).catch(ignoreFailure),
+    onHeartbeat: (revision) =>
+      void history.catchUp(revision).then(confirmDelivery).catch(ignoreFailure),
   });
   connection.addListener("typing", typing.addTypist);
   connection.addListener("session:update", history.storeSession);
@@ -68,23 +79,36 @@ export function createCompanion({ token, conversationId }: CompanionLink, onAcce
   const outbox: Outbox = createOutbox({
     storage,
     attachments: files,
-    getTime: Date.now,
+    getTime: () => Date.now(),
     transport: {
       uploadMedia: (upload) => api.sendRequest(companionApi.uploadMedia, upload),
-      sendMessage: async (input) => history.storeMessages([await connection.sendRequest("message:send", input)]),
-      fetchMessage: async (id) => history.storeMessages([await api.sendRequest(companionApi.getMessage, { id })]),
+      sendMessage: async (input) =>
+        history.storeMessages([await connection.sendRequest("message:send", input)]),
+      fetchMessage: async (id) =>
+        history.storeMessages([await api.sendRequest(companionApi.getMessage, { id })]),
     },
   });
   connection.store.subscribe(({ status }) => outbox.setOnline(status === "online"));
 
   return {
-    conversationId, api, connection, files, history, outbox, typing, drafts: createDrafts(storage),
+    conversationId,
+    api,
+    connection,
+    files,
+    history,
+    outbox,
+    typing,
+    drafts: createDrafts(storage),
     open() {
       const listeners = new AbortController();
       const { signal } = listeners;
       addEventListener("online", () => connection.probeServer(), { signal });
       addEventListener("storage", () => outbox.reloadEntries(), { signal });
-      document.addEventListener("visibilitychange", () => !document.hidden && connection.probeServer(), { signal });
+      document.addEventListener(
+        "visibilitychange",
+        () => !document.hidden && connection.probeServer(),
+        { signal },
+      );
       connection.open();
       return () => {
         listeners.abort();

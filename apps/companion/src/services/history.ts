@@ -1,8 +1,13 @@
 import type { ApiClient } from "@longlead/shared/api/client";
 import { companionApi } from "@longlead/shared/api/companion";
 import { compareStrings, mergeRecords, type RecordMap } from "@longlead/shared/realtime/records";
-import { companionMessageSchema, companionSessionSchema, type CompanionMessage, type CompanionSession } from "@longlead/shared/schemas/companion";
-import { readJson, writeJson, type KeyValueStorage } from "@longlead/shared/storage/keyValue";
+import {
+  type CompanionMessage,
+  companionMessageSchema,
+  type CompanionSession,
+  companionSessionSchema,
+} from "@longlead/shared/schemas/companion";
+import { type KeyValueStorage, readJson, writeJson } from "@longlead/shared/storage/keyValue";
 import { createStore, type StoreApi } from "zustand";
 
 const MESSAGES_KEY = "messages";
@@ -27,13 +32,25 @@ export interface History {
 }
 
 export function sortMessages(messages: RecordMap<CompanionMessage>): CompanionMessage[] {
-  return Object.values(messages).sort((first, second) => compareStrings(first.createdAt, second.createdAt));
+  return Object.values(messages).sort((first, second) =>
+    compareStrings(first.createdAt, second.createdAt),
+  );
 }
 
-export function createHistory(api: ApiClient, storage: KeyValueStorage, onMessageStored: (id: string) => void): History {
+export function createHistory(
+  api: ApiClient,
+  storage: KeyValueStorage,
+  onMessageStored: (id: string) => void,
+): History {
   const store = createStore<HistoryState>(() => ({
-    messages: mergeRecords({}, readJson(storage, MESSAGES_KEY, companionMessageSchema.array()) ?? []),
-    sessions: mergeRecords({}, readJson(storage, SESSIONS_KEY, companionSessionSchema.array()) ?? []),
+    messages: mergeRecords(
+      {},
+      readJson(storage, MESSAGES_KEY, companionMessageSchema.array()) ?? [],
+    ),
+    sessions: mergeRecords(
+      {},
+      readJson(storage, SESSIONS_KEY, companionSessionSchema.array()) ?? [],
+    ),
     olderCursor: null,
   }));
   let syncedRevision: number | null = null;
@@ -52,7 +69,10 @@ export function createHistory(api: ApiClient, storage: KeyValueStorage, onMessag
     for (const { id } of messages) onMessageStored(id);
   }
 
-  async function fetchMessages(query: { afterVersion?: number; cursor?: string }): Promise<string | null> {
+  async function fetchMessages(query: {
+    afterVersion?: number;
+    cursor?: string;
+  }): Promise<string | null> {
     const page = await api.sendRequest(companionApi.listMessages, { query });
     storeMessages(page.items);
     return page.nextCursor;
@@ -61,14 +81,17 @@ export function createHistory(api: ApiClient, storage: KeyValueStorage, onMessag
   async function fetchSessions(revision: number): Promise<void> {
     const home = await api.sendRequest(companionApi.getHome, {});
     // A session that the list no longer holds has closed, unless an event brought it more recently.
-    const newerSessions = Object.values(store.getState().sessions).filter(({ version }) => version > revision);
+    const newerSessions = Object.values(store.getState().sessions).filter(
+      ({ version }) => version > revision,
+    );
     store.setState({ sessions: mergeRecords({}, [...home.sessions, ...newerSessions]) });
   }
 
   return {
     store,
     storeMessages,
-    storeSession: (session) => store.setState((state) => ({ sessions: mergeRecords(state.sessions, [session]) })),
+    storeSession: (session) =>
+      store.setState((state) => ({ sessions: mergeRecords(state.sessions, [session]) })),
     async catchUp(revision) {
       if (revision === syncedRevision) return;
       await fetchSessions(revision);
@@ -82,7 +105,9 @@ export function createHistory(api: ApiClient, storage: KeyValueStorage, onMessag
       syncedRevision = revision;
     },
     async loadOlderMessages() {
-      store.setState({ olderCursor: await fetchMessages({ cursor: store.getState().olderCursor ?? undefined }) });
+      store.setState({
+        olderCursor: await fetchMessages({ cursor: store.getState().olderCursor ?? undefined }),
+      });
     },
     clearCache() {
       stopCaching();

@@ -6,6 +6,9 @@ export function openStorage(id: string): KeyValueStorage {
     getString: (key) => localStorage.getItem(prefix + key) ?? undefined,
     set: (key, value) => localStorage.setItem(prefix + key, value),
     remove: (key) => localStorage.removeItem(prefix + key),
-    getAllKeys: () => Object.keys(localStorage).flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : [])),
+    getAllKeys: () =>
+      Object.keys(localStorage).flatMap((key) =>
+        key.startsWith(prefix) ? key.slice(prefix.length) : [],
+      ),
   };
 }

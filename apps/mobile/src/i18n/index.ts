@@ -7,7 +7,14 @@ import { commonStrings } from "./en/common";
 import { messageStrings } from "./en/messages";
 import { videoStrings } from "./en/video";
 
-const translation = { ...commonStrings, ...accountStrings, ...clientStrings, ...messageStrings, ...videoStrings, ...callStrings };
+const translation = {
+  ...commonStrings,
+  ...accountStrings,
+  ...clientStrings,
+  ...messageStrings,
+  ...videoStrings,
+  ...callStrings,
+};
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -17,6 +24,11 @@ declare module "i18next" {
 
 const i18n = createInstance();
 // Native text is never markup, so values need no escaping.
-void i18n.init({ lng: "en", resources: { en: { translation } }, initAsync: false, interpolation: { escapeValue: false } });
+void i18n.init({
+  lng: "en",
+  resources: { en: { translation } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 
 export const { t } = i18n;

@@ -1,10 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { RTCView, type MediaStream as NativeMediaStream } from "react-native-webrtc";
+import { type MediaStream as NativeMediaStream, RTCView } from "react-native-webrtc";
 
 import type { VideoSurfaceProps } from "./types";
 
-export function VideoSurface({ stream, isLocal, isMirrored, label }: VideoSurfaceProps): ReactElement {
+export function VideoSurface({
+  stream,
+  isLocal,
+  isMirrored,
+  label,
+}: VideoSurfaceProps): ReactElement {
   return (
     <RTCView
       // The view looks up its track once, and a remote video track can arrive after the stream.

@@ -1,8 +1,13 @@
-import { useEffect, useRef, type ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 
 import type { VideoSurfaceProps } from "./types";
 
-export function VideoSurface({ stream, isLocal, isMirrored, label }: VideoSurfaceProps): ReactElement {
+export function VideoSurface({
+  stream,
+  isLocal,
+  isMirrored,
+  label,
+}: VideoSurfaceProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     if (videoRef.current) videoRef.current.srcObject = stream;
@@ -15,7 +20,13 @@ export function VideoSurface({ stream, isLocal, isMirrored, label }: VideoSurfac
       autoPlay
       playsInline
       muted={isLocal}
-      style={{ position: "absolute", width: "100%", height: "100%", objectFit: isLocal ? "cover" : "contain", transform: isMirrored ? "scaleX(-1)" : "none" }}
+      style={{
+        position: "absolute",
+        width: "100%",
+        height: "100%",
+        objectFit: isLocal ? "cover" : "contain",
+        transform: isMirrored ? "scaleX(-1)" : "none",
+      }}
     />
   );
 }

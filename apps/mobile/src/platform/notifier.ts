@@ -9,13 +9,22 @@ const CHANNEL_ID = "clients";
 
 // Without a handler, a notification raised in the foreground is not shown.
 Notifications.setNotificationHandler({
-  handleNotification: () => Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
 });
 
 /** Android 13 shows its permission prompt only once a channel exists. */
 async function ensureChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: t("notifications.channelName"), importance: Notifications.AndroidImportance.HIGH });
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t("notifications.channelName"),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }
 
 export const notifier: Notifier = {

@@ -11,7 +11,9 @@ function isSupported(): boolean {
 export const notifier: Notifier = {
   getPermission() {
     if (!isSupported()) return Promise.resolve("unsupported");
-    return Promise.resolve(Notification.permission === "default" ? "undetermined" : Notification.permission);
+    return Promise.resolve(
+      Notification.permission === "default" ? "undetermined" : Notification.permission,
+    );
   },
 
   async requestPermission() {
@@ -35,5 +37,6 @@ export const notifier: Notifier = {
     return () => void openListeners.delete(listener);
   },
 
-  dismissNotifications: () => Promise.resolve(visibleNotifications.forEach((notification) => notification.close())),
+  dismissNotifications: () =>
+    Promise.resolve(visibleNotifications.forEach((notification) => notification.close())),
 };

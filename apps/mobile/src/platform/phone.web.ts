@@ -6,7 +6,8 @@ function openLink(href: string): void {
 
 export const devicePhone: DevicePhone = {
   // An sms: link carries no attachment, and a desktop browser has nothing to open it with.
-  canSendText: (hasAttachment) => Promise.resolve(!hasAttachment && /iPhone|Android.*Mobile/.test(navigator.userAgent)),
+  canSendText: (hasAttachment) =>
+    Promise.resolve(!hasAttachment && /iPhone|Android.*Mobile/.test(navigator.userAgent)),
   openDialer: (e164) => Promise.resolve(openLink(`tel:${e164}`)),
   composeText({ toE164, body }) {
     openLink(`sms:${toE164}?&body=${encodeURIComponent(body)}`);

@@ -1,25 +1,37 @@
-import { VIDEO_CONSTRAINTS, type RtcPlatform, type TrackKind } from "@longlead/shared/room/localMedia";
+import {
+  type RtcPlatform,
+  type TrackKind,
+  VIDEO_CONSTRAINTS,
+} from "@longlead/shared/room/localMedia";
 import { Camera } from "expo-camera";
 import * as WebRTC from "react-native-webrtc";
 
 const LEVEL_INTERVAL_MS = 150;
 
 // react-native-webrtc implements the standard interfaces but declares classes of its own.
-const toNativeTrack = (track: MediaStreamTrack): WebRTC.MediaStreamTrack => track as unknown as WebRTC.MediaStreamTrack;
+const toNativeTrack = (track: MediaStreamTrack): WebRTC.MediaStreamTrack =>
+  track as unknown as WebRTC.MediaStreamTrack;
 
 function createPeerConnection({ iceServers, bundlePolicy }: RTCConfiguration): RTCPeerConnection {
   return new WebRTC.RTCPeerConnection({ iceServers, bundlePolicy }) as unknown as RTCPeerConnection;
 }
 
 async function requestPermission(kind: TrackKind): Promise<boolean> {
-  const response = kind === "audio" ? await Camera.requestMicrophonePermissionsAsync() : await Camera.requestCameraPermissionsAsync();
+  const response =
+    kind === "audio"
+      ? await Camera.requestMicrophonePermissionsAsync()
+      : await Camera.requestCameraPermissionsAsync();
   return response.granted;
 }
 
-async function connectLoopback(sender: RTCPeerConnection, receiver: RTCPeerConnection): Promise<void> {
+async function connectLoopback(
+  sender: RTCPeerConnection,
+  receiver: RTCPeerConnection,
+): Promise<void> {
   const offer = await sender.createOffer();
   await receiver.setRemoteDescription(offer);
-  sender.onicecandidate = ({ candidate }) => void (candidate && receiver.addIceCandidate(candidate).catch(() => undefined));
+  sender.onicecandidate = ({ candidate }) =>
+    void (candidate && receiver.addIceCandidate(candidate).catch(() => undefined));
   await sender.setLocalDescription(offer);
   const answer = await receiver.createAnswer();
   await receiver.setLocalDescription(answer);
@@ -28,12 +40,17 @@ async function connectLoopback(sender: RTCPeerConnection, receiver: RTCPeerConne
 
 export const rtcPlatform: RtcPlatform = {
   createPeerConnection,
-  createStream: (tracks) => new WebRTC.MediaStream(tracks.map(toNativeTrack)) as unknown as MediaStream,
+  createStream: (tracks) =>
+    new WebRTC.MediaStream(tracks.map(toNativeTrack)) as unknown as MediaStream,
 
   async captureTrack(kind) {
     if (!(await requestPermission(kind))) return "denied";
     try {
-      const stream = await WebRTC.mediaDevices.getUserMedia(kind === "audio" ? { audio: true } : { video: { ...VIDEO_CONSTRAINTS, facingMode: "user" } });
+      const stream = await WebRTC.mediaDevices.getUserMedia(
+        kind === "audio"
+          ? { audio: true }
+          : { video: { ...VIDEO_CONSTRAINTS, facingMode: "user" } },
+      );
       return (stream as unknown as MediaStream).getTracks()[0] ?? "missing";
     } catch {
       return "missing";

@@ -14,7 +14,8 @@ import { openSettings } from "expo-linking";
 
 export function getServerUrl(): string {
   const serverUrl: unknown = process.env.EXPO_PUBLIC_SERVER_URL;
-  if (typeof serverUrl !== "string") throw new Error("EXPO_PUBLIC_SERVER_URL was not set when this app was built");
+  if (typeof serverUrl !== "string")
+    throw new Error("EXPO_PUBLIC_SERVER_URL was not set when this app was built");
   return serverUrl.replace(/\/$/, "");
 }
 

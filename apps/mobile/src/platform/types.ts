@@ -16,7 +16,10 @@ export interface FileStore extends AttachmentStorage {
   saveFile(fileName: string, sourceUri: string): Promise<void>;
   getFileUri(fileName: string): Promise<string>;
   /** Returns a local URI for server media, downloading it only when needed. */
-  cacheDownload(file: { fileName: string; contentType: string }, downloadBytes: () => Promise<ArrayBuffer>): Promise<string>;
+  cacheDownload(
+    file: { fileName: string; contentType: string },
+    downloadBytes: () => Promise<ArrayBuffer>,
+  ): Promise<string>;
   removeAllFiles(): Promise<void>;
 }
 

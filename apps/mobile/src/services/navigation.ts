@@ -1,4 +1,4 @@
-import { router, usePathname, type Href } from "expo-router";
+import { type Href, router, usePathname } from "expo-router";
 
 export const SECTION_NAMES = ["inbox", "clients", "video", "calls", "settings"] as const;
 export type SectionName = (typeof SECTION_NAMES)[number];

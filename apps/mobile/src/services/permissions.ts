@@ -8,6 +8,10 @@ export async function showSystemSettings(): Promise<void> {
 }
 
 export async function explainDeniedPermission(title: string): Promise<void> {
-  const isConfirmed = await askToConfirm({ title, text: t("permissions.deniedHint"), confirmLabel: t("permissions.openSettings") });
+  const isConfirmed = await askToConfirm({
+    title,
+    text: t("permissions.deniedHint"),
+    confirmLabel: t("permissions.openSettings"),
+  });
   if (isConfirmed) await showSystemSettings();
 }

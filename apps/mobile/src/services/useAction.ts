@@ -8,7 +8,9 @@ interface Action<Arguments extends unknown[]> {
 }
 
 /** Runs a user's action once at a time, and shows its failure. */
-export function useAction<Arguments extends unknown[]>(performAction: (...args: Arguments) => Promise<unknown>): Action<Arguments> {
+export function useAction<Arguments extends unknown[]>(
+  performAction: (...args: Arguments) => Promise<unknown>,
+): Action<Arguments> {
   const [isPending, setIsPending] = useState(false);
   // The second tap of a double tap can arrive before the state has rendered.
   const isRunningRef = useRef(false);

@@ -1,7 +1,10 @@
 import { useRef } from "react";
 import { v4 as createUuid } from "uuid";
 
-type RequestRunner = <Result>(key: string, sendRequest: (id: string) => Promise<Result>) => Promise<Result>;
+type RequestRunner = <Result>(
+  key: string,
+  sendRequest: (id: string) => Promise<Result>,
+) => Promise<Result>;
 
 /** Reuses one id for each `key` until its request succeeds, so that a retry cannot act twice. */
 export function useRequestId(): RequestRunner {

@@ -1,4 +1,4 @@
-import { accountSchema, type Account, type SignInResult } from "@longlead/shared/schemas/auth";
+import { type Account, accountSchema, type SignInResult } from "@longlead/shared/schemas/auth";
 import { readJson, writeJson } from "@longlead/shared/storage/keyValue";
 import * as z from "zod";
 import { create } from "zustand";
@@ -28,7 +28,10 @@ function loadAccount(): SignedInAccount | null {
   return stored && token ? { ...stored, token } : null;
 }
 
-export const useAccountStore = create<AccountState>(() => ({ account: loadAccount(), hasExpired: false }));
+export const useAccountStore = create<AccountState>(() => ({
+  account: loadAccount(),
+  hasExpired: false,
+}));
 
 /** Another browser tab may have signed in as someone else since this one started. */
 function ownsStoredToken(account: SignedInAccount): boolean {
@@ -42,7 +45,8 @@ function saveAccount(account: SignedInAccount): void {
 }
 
 function choosePracticeId({ practices }: Account, currentId: string | null): string | null {
-  const practice = practices.length === 1 ? practices[0] : practices.find(({ id }) => id === currentId);
+  const practice =
+    practices.length === 1 ? practices[0] : practices.find(({ id }) => id === currentId);
   return practice?.id ?? null;
 }
 

@@ -17,7 +17,10 @@ const deviceStateSchema = z.object({
 });
 type DeviceState = z.infer<typeof deviceStateSchema>;
 
-export const useDeviceState = create<DeviceState>(() => readJson(installationStorage, STORAGE_KEY, deviceStateSchema) ?? deviceStateSchema.parse({}));
+export const useDeviceState = create<DeviceState>(
+  () =>
+    readJson(installationStorage, STORAGE_KEY, deviceStateSchema) ?? deviceStateSchema.parse({}),
+);
 
 export function updateDeviceState(changes: Partial<DeviceState>): void {
   useDeviceState.setState(changes);

@@ -16,7 +16,10 @@ export interface Prompt extends PromptText {
   submitAnswer: (choiceIndex: number | null) => void;
 }
 
-export const useFeedbackStore = create<{ prompts: Prompt[]; toast: string | null }>(() => ({ prompts: [], toast: null }));
+export const useFeedbackStore = create<{ prompts: Prompt[]; toast: string | null }>(() => ({
+  prompts: [],
+  toast: null,
+}));
 
 export function showToast(toast: string): void {
   useFeedbackStore.setState({ toast });
@@ -31,12 +34,16 @@ export function cancelPrompts(): void {
 }
 
 /** Resolves with the chosen value, or with undefined when the dialog is cancelled. */
-export function askToChoose<const Value>(request: PromptText & { choices: (ChoiceButton & { value: Value })[] }): Promise<Value | undefined> {
+export function askToChoose<const Value>(
+  request: PromptText & { choices: (ChoiceButton & { value: Value })[] },
+): Promise<Value | undefined> {
   return new Promise((resolve) => {
     const prompt: Prompt = {
       ...request,
       submitAnswer(choiceIndex) {
-        useFeedbackStore.setState(({ prompts }) => ({ prompts: prompts.filter((other) => other !== prompt) }));
+        useFeedbackStore.setState(({ prompts }) => ({
+          prompts: prompts.filter((other) => other !== prompt),
+        }));
         resolve(choiceIndex === null ? undefined : request.choices[choiceIndex]?.value);
       },
     };
@@ -44,8 +51,19 @@ export function askToChoose<const Value>(request: PromptText & { choices: (Choic
   });
 }
 
-export async function askToConfirm({ confirmLabel, isDestructive, ...text }: PromptText & { confirmLabel: string; isDestructive?: boolean }): Promise<boolean> {
-  return (await askToChoose({ ...text, choices: [{ label: confirmLabel, variant: isDestructive ? "danger" : "primary", value: true }] })) ?? false;
+export async function askToConfirm({
+  confirmLabel,
+  isDestructive,
+  ...text
+}: PromptText & { confirmLabel: string; isDestructive?: boolean }): Promise<boolean> {
+  return (
+    (await askToChoose({
+      ...text,
+      choices: [
+        { label: confirmLabel, variant: isDestructive ? "danger" : "primary", value: true },
+      ],
+    })) ?? false
+  );
 }
 
 export async function showExplanation(title: string, text: string): Promise<void> {

@@ -2,11 +2,17 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
 import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
-import { palettes, type Palette } from "@longlead/shared/theme/tokens";
+import { type Palette, palettes } from "@longlead/shared/theme/tokens";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import { useMemo, type PropsWithChildren, type ReactElement } from "react";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from "react-native-paper";
+import { type PropsWithChildren, type ReactElement, useMemo } from "react";
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  PaperProvider,
+} from "react-native-paper";
 
 import { fontFamilies, useColors } from "./theme";
 import { ThemeVariables } from "./ThemeVariables";
@@ -15,7 +21,9 @@ function buildPaperTheme(colors: Palette): MD3Theme {
   const baseTheme = colors === palettes.dark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: "400", letterSpacing: 0 } }),
+    fonts: configureFonts({
+      config: { fontFamily: fontFamilies.regular, fontWeight: "400", letterSpacing: 0 },
+    }),
     colors: {
       ...baseTheme.colors,
       primary: colors.accent,
@@ -39,7 +47,12 @@ function buildPaperTheme(colors: Palette): MD3Theme {
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement | null {
   const colors = useColors();
   const paperTheme = useMemo(() => buildPaperTheme(colors), [colors]);
-  const [areFontsLoaded, fontError] = useFonts({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, ...MaterialCommunityIcons.font });
+  const [areFontsLoaded, fontError] = useFonts({
+    Figtree_400Regular,
+    Figtree_600SemiBold,
+    Figtree_700Bold,
+    ...MaterialCommunityIcons.font,
+  });
   if (!areFontsLoaded && !fontError) return null;
 
   return (

@@ -1,7 +1,11 @@
-import { palettes, type ColorName, type Palette } from "@longlead/shared/theme/tokens";
+import { type ColorName, type Palette, palettes } from "@longlead/shared/theme/tokens";
 import { useColorScheme } from "react-native";
 
-export const fontFamilies = { regular: "Figtree_400Regular", strong: "Figtree_600SemiBold", heavy: "Figtree_700Bold" };
+export const fontFamilies = {
+  regular: "Figtree_400Regular",
+  strong: "Figtree_600SemiBold",
+  heavy: "Figtree_700Bold",
+};
 
 export type Tone = "neutral" | "accent" | "good" | "caution" | "danger";
 

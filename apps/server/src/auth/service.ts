@@ -68,7 +68,8 @@ export async function buildReturnUrl(
 export async function getAccount({ db, settings }: Context, memberId: string): Promise<Account> {
   return {
     member: await getMember(db, memberId),
-    practices: await listMemberPractices(db, memberId), crashReportDsn: settings.SENTRY_DSN ?? null,
+    practices: await listMemberPractices(db, memberId),
+    crashReportDsn: settings.SENTRY_DSN ?? null,
   };
 }
 

@@ -71,15 +71,13 @@ test("a completed dial without a key press is missed and goes to voicemail", asy
   clientPhone.callPractice(practice);
   await taker.divertToVoicemail();
   await clientPhone.leaveVoicemail();
-  await expect
-    .poll(listCalls)
-    .toMatchObject([
-      {
-        status: "missed",
-        durationSec: 0,
-        voicemail: { mediaContentType: "audio/mpeg", durationSec: 4 },
-      },
-    ]);
+  await expect.poll(listCalls).toMatchObject([
+    {
+      status: "missed",
+      durationSec: 0,
+      voicemail: { mediaContentType: "audio/mpeg", durationSec: 4 },
+    },
+  ]);
 });
 
 test("with nobody taking calls, the caller goes straight to voicemail", async () => {
@@ -93,11 +91,9 @@ test("a missed call with voicemail counts as one unread item that needs a reply"
   const { practice, vet, clientPhone } = await createSwitchboard();
   clientPhone.callPractice(practice);
   await clientPhone.leaveVoicemail();
-  await expect
-    .poll(vet.getInbox)
-    .toMatchObject({
-      items: [{ unreadCount: 1, needsReply: true, preview: { kind: "voicemail" } }],
-    });
+  await expect.poll(vet.getInbox).toMatchObject({
+    items: [{ unreadCount: 1, needsReply: true, preview: { kind: "voicemail" } }],
+  });
 });
 
 test("a caller who hangs up while it rings is logged as missed", async () => {

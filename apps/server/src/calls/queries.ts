@@ -28,7 +28,8 @@ export interface CallResult {
 
 export function selectCalls(practiceId: string): Sql {
   return sql`
-    SELECT call.id, call.revision AS version, call.conversation_id AS "conversationId",
+    SELECT call.id, call.revision AS version, call.created_revision AS "createdVersion",
+      call.conversation_id AS "conversationId",
       (SELECT client_id FROM conversations WHERE id = call.conversation_id) AS "clientId",
       call.member_id AS "memberId",
       (SELECT display_name FROM members WHERE id = call.member_id) AS "memberName",
@@ -104,10 +105,10 @@ export async function insertCall(
 ): Promise<void> {
   await db.execute(sql`
     INSERT INTO call_logs (practice_id, id, conversation_id, member_id, direction, route,
-      remote_e164, caller_id_shown, caller_id_e164, provider_call_id, created_at)
+      remote_e164, caller_id_shown, caller_id_e164, provider_call_id, created_at, created_revision)
     VALUES (${practiceId}, ${call.id}, ${call.conversationId}, ${call.memberId}, ${call.direction},
       ${call.route}, ${call.remoteE164}, ${call.callerIdShown}, ${call.callerIdE164},
-      ${call.providerCallId}, ${createdAt})`);
+      ${call.providerCallId}, ${createdAt}, claim_revision(${practiceId}))`);
 }
 
 async function updateCall(

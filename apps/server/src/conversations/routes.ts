@@ -1,6 +1,5 @@
 import { conversationsApi } from "@longlead/shared/api/conversations";
 
-
 import { defineRoute } from "../http/route";
 import { getThreadPage, listInbox, markDone, markRead } from "./service";
 

@@ -1,6 +1,11 @@
 import { getDayRange } from "@longlead/shared/format/time";
 import type { PageQuery } from "@longlead/shared/schemas/common";
-import type { Conversation, InboxPage, InboxQuery, ThreadPage } from "@longlead/shared/schemas/conversations";
+import type {
+  Conversation,
+  InboxPage,
+  InboxQuery,
+  ThreadPage,
+} from "@longlead/shared/schemas/conversations";
 
 import { listConversationCalls } from "../calls/queries";
 import { writePractice } from "../changes/service";
@@ -18,14 +23,16 @@ import {
   refreshFailureMark,
 } from "./queries";
 
-export async function listInbox(
-  scope: PracticeScope,
-  query: InboxQuery,
-): Promise<InboxPage> {
+export async function listInbox(scope: PracticeScope, query: InboxQuery): Promise<InboxPage> {
   const { timezone } = await getPractice(scope);
   const today = getDayRange(scope.clock.getDate(), timezone);
-  const sessions = query.filter === "video_today" ? await listSessionsScheduledIn(scope, today) : [];
-  const page = await listConversations(scope, query, sessions.map(({ clientId }) => clientId));
+  const sessions =
+    query.filter === "video_today" ? await listSessionsScheduledIn(scope, today) : [];
+  const page = await listConversations(
+    scope,
+    query,
+    sessions.map(({ clientId }) => clientId),
+  );
   return { ...(await attachClients(scope, page)), sessions };
 }
 

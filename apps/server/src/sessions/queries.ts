@@ -77,7 +77,10 @@ export function listOpenSessions(
     ORDER BY session.scheduled_at`);
 }
 
-export function listSessionsScheduledIn({ db, practiceId }: QueryScope, range: { start: Date; end: Date }): Promise<Session[]> {
+export function listSessionsScheduledIn(
+  { db, practiceId }: QueryScope,
+  range: { start: Date; end: Date },
+): Promise<Session[]> {
   return db.queryRows(sql`
     ${selectSessions(practiceId)} AND session.status <> 'cancelled'
       AND session.scheduled_at >= ${range.start} AND session.scheduled_at < ${range.end}`);

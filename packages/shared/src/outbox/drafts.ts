@@ -1,7 +1,8 @@
-import { attachmentSchema } from "./entry";
-import { listKeySuffixes, readJson, writeJson, type KeyValueStorage } from "../storage/keyValue";
 import * as z from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { type KeyValueStorage, listKeySuffixes, readJson, writeJson } from "../storage/keyValue";
+import { attachmentSchema } from "./entry";
 
 export const DRAFT_KEY_PREFIX = "draft/";
 
@@ -13,7 +14,12 @@ const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-export const EMPTY_DRAFT: Draft = { formatVersion: 1, body: "", attachment: null, preferredChannel: "app" };
+export const EMPTY_DRAFT: Draft = {
+  formatVersion: 1,
+  body: "",
+  attachment: null,
+  preferredChannel: "app",
+};
 
 export interface Drafts {
   store: StoreApi<Record<string, Draft | undefined>>;
@@ -26,7 +32,9 @@ export function createDrafts(storage: KeyValueStorage): Drafts {
   const unsavedDrafts = new Map<string, Draft>();
 
   function readDrafts(): Record<string, Draft | undefined> {
-    const storedDrafts = listKeySuffixes(storage, DRAFT_KEY_PREFIX).map((id) => [id, readJson(storage, DRAFT_KEY_PREFIX + id, draftSchema)] as const);
+    const storedDrafts = listKeySuffixes(storage, DRAFT_KEY_PREFIX).map(
+      (id) => [id, readJson(storage, DRAFT_KEY_PREFIX + id, draftSchema)] as const,
+    );
     return Object.fromEntries([...storedDrafts, ...unsavedDrafts]);
   }
 
@@ -42,7 +50,8 @@ export function createDrafts(storage: KeyValueStorage): Drafts {
       try {
         if (draft.body || draft.attachment) return writeJson(storage, key, draft);
         storage.remove(key);
-        if (draft.preferredChannel !== EMPTY_DRAFT.preferredChannel) unsavedDrafts.set(conversationId, draft);
+        if (draft.preferredChannel !== EMPTY_DRAFT.preferredChannel)
+          unsavedDrafts.set(conversationId, draft);
       } catch {
         // With the storage full, the text stays in the composer, and sending reports the problem.
         unsavedDrafts.set(conversationId, draft);

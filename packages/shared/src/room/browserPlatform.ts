@@ -69,7 +69,10 @@ export function createBrowserRtcPlatform(browser: BrowserGlobals): RtcPlatform {
 }
 
 /** Keeps the screen awake until the returned function is called. */
-export function holdWakeLock({ navigator: { wakeLock }, document: page }: Pick<typeof globalThis, "navigator" | "document">): () => void {
+export function holdWakeLock({
+  navigator: { wakeLock },
+  document: page,
+}: Pick<typeof globalThis, "navigator" | "document">): () => void {
   let lockRequest: Promise<WakeLockSentinel | null> = Promise.resolve(null);
 
   // The browser drops the lock whenever the page is hidden, and may refuse it to save battery.

@@ -27,10 +27,12 @@ export function listStaffAlerts({
   const newMessages = messages.filter(
     (message) => message.senderType === "client" && message.version === message.createdVersion,
   );
-  const ringingCalls = calls.filter((call) => call.direction === "in" && call.status === "ringing");
+  const newCalls = calls.filter(
+    (call) => call.direction === "in" && call.version === call.createdVersion,
+  );
   return [
     ...buildAlerts("message", newMessages),
-    ...buildAlerts("call", ringingCalls),
+    ...buildAlerts("call", newCalls),
     ...buildAlerts("waiting", sessions.filter(isClientWaiting)),
   ];
 }

@@ -20,7 +20,11 @@ export const signInFinishSchema = z.object({
 });
 export type SignInFinish = z.infer<typeof signInFinishSchema>;
 
-export const accountSchema = z.object({ member: memberSchema, practices: z.array(practiceSchema), crashReportDsn: z.string().nullable() });
+export const accountSchema = z.object({
+  member: memberSchema,
+  practices: z.array(practiceSchema),
+  crashReportDsn: z.string().nullable(),
+});
 export type Account = z.infer<typeof accountSchema>;
 
 export const signInResultSchema = accountSchema.extend({ token: z.string() });

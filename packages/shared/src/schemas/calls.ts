@@ -24,6 +24,7 @@ const callOutcomeSchema = z.enum([
 export type CallOutcome = z.infer<typeof callOutcomeSchema>;
 
 export const callSchema = recordSchema.extend({
+  createdVersion: z.number(),
   conversationId: idSchema.nullable(),
   clientId: idSchema.nullable(),
   memberId: idSchema.nullable(),

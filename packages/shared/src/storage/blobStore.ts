@@ -15,7 +15,10 @@ export interface BlobStore extends AttachmentStorage {
   removeAllFiles(): Promise<void>;
 }
 
-export function createBlobStore<Store>(database: KeyValueDatabase<Store>, databaseName: string): BlobStore {
+export function createBlobStore<Store>(
+  database: KeyValueDatabase<Store>,
+  databaseName: string,
+): BlobStore {
   const store = database.createStore(databaseName, "attachments");
 
   async function readBlob(fileName: string): Promise<Blob> {

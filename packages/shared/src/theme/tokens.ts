@@ -65,9 +65,16 @@ export const cardShadow = "0 4px 14px rgba(15, 42, 68, 0.06)";
 
 /** The tokens as CSS custom properties, for the pages that are plain DOM. */
 export function buildTokenStylesheet(): string {
-  const toPixelEntries = (prefix: string, sizes: Record<string, number>): [string, string][] => Object.entries(sizes).map(([name, size]) => [`--${prefix}-${name}`, `${size}px`]);
-  const toRootRule = (entries: [string, string][]): string => `:root{${entries.map((entry) => entry.join(":")).join(";")}}`;
-  const lightRule = toRootRule([...Object.entries(buildColorVariables(palettes.light)), ...toPixelEntries("radius", radii), ...toPixelEntries("text", fontSizes), ["--shadow", cardShadow]]);
+  const toPixelEntries = (prefix: string, sizes: Record<string, number>): [string, string][] =>
+    Object.entries(sizes).map(([name, size]) => [`--${prefix}-${name}`, `${size}px`]);
+  const toRootRule = (entries: [string, string][]): string =>
+    `:root{${entries.map((entry) => entry.join(":")).join(";")}}`;
+  const lightRule = toRootRule([
+    ...Object.entries(buildColorVariables(palettes.light)),
+    ...toPixelEntries("radius", radii),
+    ...toPixelEntries("text", fontSizes),
+    ["--shadow", cardShadow],
+  ]);
   return `${lightRule}@media (prefers-color-scheme: dark){${toRootRule(Object.entries(buildColorVariables(palettes.dark)))}}`;
 }
 

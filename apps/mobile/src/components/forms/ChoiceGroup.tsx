@@ -14,7 +14,12 @@ interface ChoiceGroupProps<Value> {
 }
 
 /** Bare chips: `label` is only the group's accessible name. */
-export function ChoiceGroup<Value extends string | number>({ label, choices, value, onChange }: ChoiceGroupProps<Value>): ReactElement {
+export function ChoiceGroup<Value extends string | number>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {choices.map((choice) => {
@@ -39,7 +44,10 @@ export function ChoiceGroup<Value extends string | number>({ label, choices, val
   );
 }
 
-export function ChoiceField<Value extends string | number>({ error, ...props }: ChoiceGroupProps<Value> & { error?: string }): ReactElement {
+export function ChoiceField<Value extends string | number>({
+  error,
+  ...props
+}: ChoiceGroupProps<Value> & { error?: string }): ReactElement {
   return (
     <View className="gap-1.5">
       <Text variant="label" aria-hidden>

@@ -18,7 +18,15 @@ interface FormDialogProps<Values extends FieldValues, Output> extends PropsWithC
   onClose: () => void;
 }
 
-export function FormDialog<Values extends FieldValues, Output>({ title, form, submitLabel, submitVariant, onSubmit, onClose, children }: FormDialogProps<Values, Output>): ReactElement {
+export function FormDialog<Values extends FieldValues, Output>({
+  title,
+  form,
+  submitLabel,
+  submitVariant,
+  onSubmit,
+  onClose,
+  children,
+}: FormDialogProps<Values, Output>): ReactElement {
   const { submitForm, isSubmitting, formError } = useSubmit(form, onSubmit);
   const { isDirty } = form.formState;
   return (
@@ -29,7 +37,12 @@ export function FormDialog<Values extends FieldValues, Output>({ title, form, su
       actions={
         <>
           <Button label={t("common.cancel")} variant="neutral" onPress={onClose} />
-          <Button label={submitLabel} variant={submitVariant} isBusy={isSubmitting} onPress={submitForm} />
+          <Button
+            label={submitLabel}
+            variant={submitVariant}
+            isBusy={isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >

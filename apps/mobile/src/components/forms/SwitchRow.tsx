@@ -12,14 +12,28 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the control, because a bare switch is smaller than a 44-point target. */
-export function SwitchRow({ label, detail, isOn, isDisabled, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  label,
+  detail,
+  isOn,
+  isDisabled,
+  onChange,
+}: SwitchRowProps): ReactElement {
   return (
-    <Pressable role="switch" aria-checked={isOn} disabled={isDisabled} onPress={() => onChange(!isOn)} className="min-h-11 flex-row items-center gap-4 active:opacity-70">
+    <Pressable
+      role="switch"
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      className="min-h-11 flex-row items-center gap-4 active:opacity-70"
+    >
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
         {detail ? <Text variant="meta">{detail}</Text> : null}
       </View>
-      <View className={`w-12 rounded-full p-1 ${isOn ? "items-end bg-accent" : "bg-quiet"} ${isDisabled ? "opacity-40" : ""}`}>
+      <View
+        className={`w-12 rounded-full p-1 ${isOn ? "items-end bg-accent" : "bg-quiet"} ${isDisabled ? "opacity-40" : ""}`}
+      >
         <View className="h-5 w-5 rounded-full bg-onPrimary" />
       </View>
     </Pressable>

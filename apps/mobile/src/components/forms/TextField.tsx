@@ -1,6 +1,6 @@
 import { fontSizes } from "@longlead/shared/theme/tokens";
-import { useState, type ReactElement, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { type ReactElement, type Ref, useState } from "react";
+import { TextInput, type TextInputProps, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { fontFamilies, useColors } from "@/theme/theme";
@@ -12,7 +12,15 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A bare input: `label` is only its accessible name. */
-export function Input({ label, error, className = "", style, onFocus, onBlur, ...props }: InputProps): ReactElement {
+export function Input({
+  label,
+  error,
+  className = "",
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const restingColor = isFocused ? colors.accent : colors.outline;
@@ -24,7 +32,16 @@ export function Input({ label, error, className = "", style, onFocus, onBlur, ..
       textAlignVertical={props.multiline ? "top" : "center"}
       {...props}
       className={`min-h-[46px] min-w-0 rounded-field border bg-card px-3.5 py-3 ${className}`}
-      style={[{ color: colors.ink, fontFamily: fontFamilies.regular, fontSize: fontSizes.body, borderColor: error ? colors.danger : restingColor, outlineColor: colors.accent }, style]}
+      style={[
+        {
+          color: colors.ink,
+          fontFamily: fontFamilies.regular,
+          fontSize: fontSizes.body,
+          borderColor: error ? colors.danger : restingColor,
+          outlineColor: colors.accent,
+        },
+        style,
+      ]}
       onFocus={(event) => {
         setIsFocused(true);
         onFocus?.(event);

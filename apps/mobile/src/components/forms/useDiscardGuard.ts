@@ -12,9 +12,12 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     if (isLiftedRef.current) return navigation.dispatch(data.action);
-    void askToConfirm({ title: t("common.discardChanges"), confirmLabel: t("common.discard"), cancelLabel: t("common.keepEditing"), isDestructive: true }).then(
-      (isConfirmed) => isConfirmed && navigation.dispatch(data.action),
-    );
+    void askToConfirm({
+      title: t("common.discardChanges"),
+      confirmLabel: t("common.discard"),
+      cancelLabel: t("common.keepEditing"),
+      isDestructive: true,
+    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
   return () => {

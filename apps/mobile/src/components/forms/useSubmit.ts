@@ -11,11 +11,17 @@ interface Submission {
 }
 
 /** Validates, then runs `saveValues`, and shows the server's field errors beside their fields. */
-export function useSubmit<Values extends FieldValues, Output>(form: UseFormReturn<Values, unknown, Output>, saveValues: (values: Output) => Promise<void>): Submission {
+export function useSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  saveValues: (values: Output) => Promise<void>,
+): Submission {
   function showError(error: unknown): void {
     const fields = error instanceof RequestError ? Object.entries(error.fields ?? {}) : [];
-    const ownFields = (fields as [FieldPath<Values>, string][]).filter(([name]) => form.getValues(name) !== undefined);
-    for (const [name, message] of ownFields) form.setError(name, { message }, { shouldFocus: true });
+    const ownFields = (fields as [FieldPath<Values>, string][]).filter(
+      ([name]) => form.getValues(name) !== undefined,
+    );
+    for (const [name, message] of ownFields)
+      form.setError(name, { message }, { shouldFocus: true });
     if (ownFields.length === 0) form.setError("root", { message: describeError(error) });
   }
 

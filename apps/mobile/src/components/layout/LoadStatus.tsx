@@ -20,7 +20,8 @@ interface PendingQuery {
 /** Stands in for content that is loading, failed to load, or is not cached while offline. */
 export function LoadStatus({ query }: { query: PendingQuery }): ReactElement {
   const isOffline = useIsOffline();
-  if (hasErrorCode(query.error, "not_found")) return <EmptyState icon="magnify" tone="neutral" text={t("common.notFound")} />;
+  if (hasErrorCode(query.error, "not_found"))
+    return <EmptyState icon="magnify" tone="neutral" text={t("common.notFound")} />;
   if (isOffline) return <EmptyState icon="wifi-off" tone="caution" text={t("offline.notCached")} />;
   if (!query.error) return <Spinner />;
   return (
@@ -30,7 +31,15 @@ export function LoadStatus({ query }: { query: PendingQuery }): ReactElement {
   );
 }
 
-export function LoadingScreen({ title, parentHref, query }: { title: string; parentHref: Href; query: PendingQuery }): ReactElement {
+export function LoadingScreen({
+  title,
+  parentHref,
+  query,
+}: {
+  title: string;
+  parentHref: Href;
+  query: PendingQuery;
+}): ReactElement {
   return (
     <Screen header={<ScreenHeader title={title} parentHref={parentHref} />}>
       <LoadStatus query={query} />

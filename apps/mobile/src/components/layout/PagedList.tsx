@@ -13,7 +13,12 @@ interface PagedListProps<Item> {
   emptyState: ReactElement;
 }
 
-export function PagedList<Item extends { id: string }>({ items, query, renderRow, emptyState }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item extends { id: string }>({
+  items,
+  query,
+  renderRow,
+  emptyState,
+}: PagedListProps<Item>): ReactElement {
   // A paused query means offline, where the cached records are all there is to show.
   const status = query.isFetching || query.isError ? <LoadStatus query={query} /> : null;
   if (items.length === 0) {
@@ -27,7 +32,9 @@ export function PagedList<Item extends { id: string }>({ items, query, renderRow
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => <View className="gap-2 px-4 pb-2.5">{renderRow(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View className="gap-2 px-4 pb-2.5">{renderRow(item, index)}</View>
+      )}
       // A new first row should appear, not be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

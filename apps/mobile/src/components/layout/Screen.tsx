@@ -16,7 +16,12 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   return (
     <View className="flex-1 bg-ground">
       {header}
-      <ScrollView className="flex-1" contentContainerClassName="w-full max-w-3xl grow gap-3 self-center p-4" keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive">
+      <ScrollView
+        className="flex-1"
+        contentContainerClassName="w-full max-w-3xl grow gap-3 self-center p-4"
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
         {children}
       </ScrollView>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}

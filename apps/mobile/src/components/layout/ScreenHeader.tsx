@@ -1,4 +1,4 @@
-import type { Href } from "expo-router";
+import { type Href, Link } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
@@ -16,11 +16,18 @@ interface ScreenHeaderProps extends PropsWithChildren {
   parentHref?: Href;
   /** A screen that shows a list's selection needs no Back button while that list is beside it. */
   isListDetail?: boolean;
-  onTitlePress?: () => void;
+  titleHref?: Href;
 }
 
 /** `children` are the header's actions. */
-export function ScreenHeader({ title, subtitle, parentHref, isListDetail, onTitlePress, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  subtitle,
+  parentHref,
+  isListDetail,
+  titleHref,
+  children,
+}: ScreenHeaderProps): ReactElement {
   const { hasRail, hasListPane } = useLayout();
   const backHref = isListDetail && hasListPane ? undefined : parentHref;
   const heading = (
@@ -32,12 +39,23 @@ export function ScreenHeader({ title, subtitle, parentHref, isListDetail, onTitl
     </>
   );
   return (
-    <View className={`min-h-[70px] flex-row items-center gap-2 border-b border-hairline bg-card py-2.5 pr-4 ${backHref ? "pl-1" : "pl-5"}`}>
-      {backHref && <IconButton icon="chevron-left" variant="plain" label={t("common.back")} onPress={() => goBack(backHref)} />}
-      {onTitlePress ? (
-        <Pressable role="link" onPress={onTitlePress} className="min-h-11 flex-1 justify-center gap-0.5 active:opacity-70">
-          {heading}
-        </Pressable>
+    <View
+      className={`min-h-[70px] flex-row items-center gap-2 border-b border-hairline bg-card py-2.5 pr-4 ${backHref ? "pl-1" : "pl-5"}`}
+    >
+      {backHref && (
+        <IconButton
+          icon="chevron-left"
+          variant="plain"
+          label={t("common.back")}
+          onPress={() => goBack(backHref)}
+        />
+      )}
+      {titleHref ? (
+        <Link href={titleHref} push asChild>
+          <Pressable className="min-h-11 flex-1 justify-center gap-0.5 active:opacity-70">
+            {heading}
+          </Pressable>
+        </Link>
       ) : (
         <View className="flex-1 gap-0.5">{heading}</View>
       )}

@@ -3,7 +3,10 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 
-export function SectionHeading({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+export function SectionHeading({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
       <Text variant="row" role="heading" aria-level={2}>

@@ -18,7 +18,14 @@ export interface ButtonProps {
   isBusy?: boolean;
 }
 
-export function Button({ label, onPress, variant = "primary", icon, isDisabled, isBusy = false }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  icon,
+  isDisabled,
+  isBusy = false,
+}: ButtonProps): ReactElement {
   const colors = useColors();
   const { fill, ink } = BUTTON_COLORS[variant];
   return (
@@ -34,7 +41,12 @@ export function Button({ label, onPress, variant = "primary", icon, isDisabled, 
       maxFontSizeMultiplier={1.5}
       style={{ borderRadius: radii.field, maxWidth: "100%" }}
       contentStyle={{ minHeight: 46 }}
-      labelStyle={{ fontFamily: fontFamilies.heavy, fontSize: fontSizes.body, marginRight: 18, marginLeft: icon ? 24 : 18 }}
+      labelStyle={{
+        fontFamily: fontFamilies.heavy,
+        fontSize: fontSizes.body,
+        marginRight: 18,
+        marginLeft: icon ? 24 : 18,
+      }}
     >
       {label}
     </PaperButton>

@@ -3,7 +3,13 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { Pressable, View, type ViewProps } from "react-native";
 
 export function Card({ className = "", ...props }: ViewProps): ReactElement {
-  return <View {...props} className={`gap-3 rounded-card bg-card p-4 ${className}`} style={{ boxShadow: cardShadow }} />;
+  return (
+    <View
+      {...props}
+      className={`gap-3 rounded-card bg-card p-4 ${className}`}
+      style={{ boxShadow: cardShadow }}
+    />
+  );
 }
 
 interface CardButtonProps extends PropsWithChildren {

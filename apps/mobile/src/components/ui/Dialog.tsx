@@ -20,8 +20,24 @@ export function Dialog({ title, onClose, actions, children }: DialogProps): Reac
   const colors = useColors();
   return (
     <Overlay label={title} onClose={onClose}>
-      <PaperDialog visible onDismiss={onClose} style={{ alignSelf: "center", width: "92%", maxWidth: 480, maxHeight: "90%", marginHorizontal: 0, borderRadius: radii.card, backgroundColor: colors.card }}>
-        <ScrollView className="shrink grow-0" contentContainerClassName="gap-3 px-5 pb-1" keyboardShouldPersistTaps="handled">
+      <PaperDialog
+        visible
+        onDismiss={onClose}
+        style={{
+          alignSelf: "center",
+          width: "92%",
+          maxWidth: 480,
+          maxHeight: "90%",
+          marginHorizontal: 0,
+          borderRadius: radii.card,
+          backgroundColor: colors.card,
+        }}
+      >
+        <ScrollView
+          className="shrink grow-0"
+          contentContainerClassName="gap-3 px-5 pb-1"
+          keyboardShouldPersistTaps="handled"
+        >
           <Text variant="header" role="heading" aria-level={2}>
             {title}
           </Text>

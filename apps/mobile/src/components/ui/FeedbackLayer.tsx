@@ -3,7 +3,7 @@ import { Portal, Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "@/i18n";
-import { dismissToast, useFeedbackStore, type Prompt } from "@/stores/feedback";
+import { dismissToast, type Prompt, useFeedbackStore } from "@/stores/feedback";
 
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
@@ -11,9 +11,21 @@ import { Text } from "./Text";
 
 const TOAST_DURATION_MS = 5000;
 
-function PromptDialog({ title, text, choices, cancelLabel = t("common.cancel"), submitAnswer }: Prompt): ReactElement {
+function PromptDialog({
+  title,
+  text,
+  choices,
+  cancelLabel = t("common.cancel"),
+  submitAnswer,
+}: Prompt): ReactElement {
   const buttons = choices.map(({ label, variant, icon }, index) => (
-    <Button key={index} label={label} icon={icon} variant={variant ?? (choices.length === 1 ? "primary" : "tinted")} onPress={() => submitAnswer(index)} />
+    <Button
+      key={index}
+      label={label}
+      icon={icon}
+      variant={variant ?? (choices.length === 1 ? "primary" : "tinted")}
+      onPress={() => submitAnswer(index)}
+    />
   ));
   const cancelPrompt = (): void => submitAnswer(null);
   return (
@@ -44,7 +56,16 @@ export function FeedbackLayer(): ReactElement {
       {toast !== null && (
         <Portal>
           {/* At the top, it covers neither the composer nor the keyboard's area. */}
-          <Snackbar key={toast} visible duration={TOAST_DURATION_MS} onDismiss={dismissToast} onIconPress={dismissToast} iconAccessibilityLabel={t("common.dismiss")} wrapperStyle={{ top: top + 68, bottom: "auto", alignItems: "center" }} style={{ maxWidth: 480, width: "92%" }}>
+          <Snackbar
+            key={toast}
+            visible
+            duration={TOAST_DURATION_MS}
+            onDismiss={dismissToast}
+            onIconPress={dismissToast}
+            iconAccessibilityLabel={t("common.dismiss")}
+            wrapperStyle={{ top: top + 68, bottom: "auto", alignItems: "center" }}
+            style={{ maxWidth: 480, width: "92%" }}
+          >
             {toast}
           </Snackbar>
         </Portal>

@@ -13,7 +13,13 @@ interface IconButtonProps extends Omit<PressableProps, "disabled" | "style"> {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, variant = "tinted", isDisabled, ...props }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  variant = "tinted",
+  isDisabled,
+  ...props
+}: IconButtonProps): ReactElement {
   const colors = useColors();
   const { fill, ink } = BUTTON_COLORS[variant];
   return (

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 
-import { TONE_COLORS, useColors, type Tone } from "@/theme/theme";
+import { type Tone, TONE_COLORS, useColors } from "@/theme/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -11,21 +11,37 @@ interface NoticeProps extends PropsWithChildren {
   text: string;
   tone?: Tone;
   icon?: IconName;
+  maxLines?: number;
 }
 
 /** `children` are the notice's actions. */
-export function Notice({ title, text, tone = "caution", icon = "alert-circle-outline", children }: NoticeProps): ReactElement {
+export function Notice({
+  title,
+  text,
+  tone = "caution",
+  icon = "alert-circle-outline",
+  maxLines,
+  children,
+}: NoticeProps): ReactElement {
   const { tint, ink } = TONE_COLORS[tone];
   return (
-    <View role={tone === "danger" ? "alert" : "status"} className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-field px-3 py-2.5" style={{ backgroundColor: useColors()[tint] }}>
+    <View
+      role={tone === "danger" ? "alert" : "status"}
+      className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-field px-3 py-2.5"
+      style={{ backgroundColor: useColors()[tint] }}
+    >
       <View className="shrink grow basis-52 flex-row items-center gap-2.5">
         <Icon name={icon} size={20} color={ink} />
-        <Text variant="meta" color={ink} className="flex-1">
+        <Text variant="meta" color={ink} numberOfLines={maxLines} className="flex-1">
           {title && <Text variant="label" color={ink}>{`${title} `}</Text>}
           {text}
         </Text>
       </View>
-      {children}
+      {children ? (
+        <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-5 gap-y-2">
+          {children}
+        </View>
+      ) : null}
     </View>
   );
 }

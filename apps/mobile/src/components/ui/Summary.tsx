@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 
+import { useLayout } from "@/components/layout/useLayout";
 import type { Tone } from "@/theme/theme";
 
 import { Avatar } from "./Avatar";
@@ -12,10 +13,20 @@ interface SummaryProps extends PropsWithChildren {
   tone?: Tone;
   title: string;
   detail?: string;
+  /** Follows the text on a tablet, and sits below it on a phone. */
+  badge?: ReactElement;
 }
 
 /** The avatar, title and detail line that most rows and cards start with. */
-export function Summary({ icon, tone, title, detail, children }: SummaryProps): ReactElement {
+export function Summary({
+  icon,
+  tone,
+  title,
+  detail,
+  badge,
+  children,
+}: SummaryProps): ReactElement {
+  const { hasRail } = useLayout();
   return (
     <View className="max-w-full shrink grow flex-row items-center gap-2.5">
       <Avatar icon={icon} tone={tone} />
@@ -29,7 +40,9 @@ export function Summary({ icon, tone, title, detail, children }: SummaryProps): 
           </Text>
         ) : null}
         {children}
+        {badge && !hasRail && <View className="flex-row pt-1">{badge}</View>}
       </View>
+      {badge && hasRail && <View>{badge}</View>}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { TONE_COLORS, useColors, type Tone } from "@/theme/theme";
+import { type Tone, TONE_COLORS, useColors } from "@/theme/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -15,7 +15,10 @@ export interface TagProps {
 export function Tag({ label, tone = "neutral", icon }: TagProps): ReactElement {
   const { tint, ink } = TONE_COLORS[tone];
   return (
-    <View className="max-w-full shrink flex-row items-center gap-1 rounded-field px-2.5 py-[3px]" style={{ backgroundColor: useColors()[tint] }}>
+    <View
+      className="max-w-full shrink flex-row items-center gap-1 rounded-field px-2.5 py-[3px]"
+      style={{ backgroundColor: useColors()[tint] }}
+    >
       {icon && <Icon name={icon} size={14} color={ink} />}
       <Text variant="pill" color={ink} className="shrink">
         {label}
@@ -25,9 +28,18 @@ export function Tag({ label, tone = "neutral", icon }: TagProps): ReactElement {
 }
 
 /** The negative margin gives a 44-point target without making the row taller. */
-export function TagButton({ onPress, accessibleName, ...tag }: TagProps & { onPress: () => void; accessibleName?: string }): ReactElement {
+export function TagButton({
+  onPress,
+  accessibleName,
+  ...tag
+}: TagProps & { onPress: () => void; accessibleName?: string }): ReactElement {
   return (
-    <Pressable role="button" aria-label={accessibleName} onPress={onPress} className="-my-[11px] max-w-full shrink py-[11px] active:opacity-70">
+    <Pressable
+      role="button"
+      aria-label={accessibleName}
+      onPress={onPress}
+      className="-my-[11px] max-w-full shrink py-[11px] active:opacity-70"
+    >
       <Tag {...tag} />
     </Pressable>
   );

@@ -1,4 +1,4 @@
-import { fontSizes, type ColorName } from "@longlead/shared/theme/tokens";
+import { type ColorName, fontSizes } from "@longlead/shared/theme/tokens";
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
@@ -25,6 +25,13 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", color, style, ...props }: TextProps): ReactElement {
   const { size, family, color: defaultColor } = VARIANTS[variant];
-  const variantStyle = { fontSize: size, lineHeight: Math.round(size * LINE_HEIGHT_RATIO), fontFamily: family, color: useColors()[color ?? defaultColor] };
+  // Without `minWidth`, a browser lets one long word overflow its row.
+  const variantStyle = {
+    minWidth: 0,
+    fontSize: size,
+    lineHeight: Math.round(size * LINE_HEIGHT_RATIO),
+    fontFamily: family,
+    color: useColors()[color ?? defaultColor],
+  };
   return <NativeText maxFontSizeMultiplier={2} {...props} style={[variantStyle, style]} />;
 }

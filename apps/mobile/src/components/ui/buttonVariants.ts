@@ -1,6 +1,7 @@
 import type { ColorName } from "@longlead/shared/theme/tokens";
 
-export type ButtonVariant = "primary" | "accent" | "tinted" | "neutral" | "plain" | "danger" | "dangerTinted";
+export type ButtonVariant =
+  "primary" | "accent" | "tinted" | "neutral" | "plain" | "danger" | "dangerTinted";
 
 export const BUTTON_COLORS: Record<ButtonVariant, { fill?: ColorName; ink: ColorName }> = {
   primary: { fill: "primary", ink: "onPrimary" },

@@ -13,5 +13,5 @@ export function useIsSlow(isPending: boolean): boolean {
       setIsSlow(false);
     };
   }, [isPending]);
-  return isSlow;
+  return isPending && isSlow;
 }

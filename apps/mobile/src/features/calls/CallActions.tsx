@@ -16,14 +16,33 @@ export function CallActions({ call }: { call: Call }): ReactElement {
   const { api, cache } = useWorkspace();
   const isOffline = useIsOffline();
   const { placeCall, returnCall, isPending } = usePlaceCall();
-  const hangUp = useAction(async () => cache.storeChanges({ calls: [await api.sendRequest(callsApi.hangUpCall, { id: call.id })] }));
+  const hangUp = useAction(async () =>
+    cache.storeChanges({ calls: [await api.sendRequest(callsApi.hangUpCall, { id: call.id })] }),
+  );
 
-  if (!call.outcome) return <Button label={t("calls.hangUp")} icon="phone-hangup-outline" variant="danger" isDisabled={isOffline} isBusy={hangUp.isPending} onPress={hangUp.runAction} />;
+  if (!call.outcome)
+    return (
+      <Button
+        label={t("calls.hangUp")}
+        icon="phone-hangup-outline"
+        variant="danger"
+        isDisabled={isOffline}
+        isBusy={hangUp.isPending}
+        onPress={hangUp.runAction}
+      />
+    );
   if (call.outcome === "caller_id_refused") {
     return (
       <>
         <Notice text={t(`calls.refusal.${call.callerIdShown}`)} />
-        <Button label={t("calls.callFromOwnPhone")} icon="cellphone" variant="accent" isDisabled={isOffline} isBusy={isPending} onPress={() => placeCall(call.remoteE164 ?? "", { fromDevice: true })} />
+        <Button
+          label={t("calls.callFromOwnPhone")}
+          icon="cellphone"
+          variant="accent"
+          isDisabled={isOffline}
+          isBusy={isPending}
+          onPress={() => placeCall(call.remoteE164 ?? "", { fromDevice: true })}
+        />
       </>
     );
   }
@@ -32,7 +51,14 @@ export function CallActions({ call }: { call: Call }): ReactElement {
       <View className="items-center">
         <CallerIdTag />
       </View>
-      <Button label={t("calls.callBack")} icon="phone-outline" variant="accent" isDisabled={isOffline} isBusy={isPending} onPress={() => returnCall(call)} />
+      <Button
+        label={t("calls.callBack")}
+        icon="phone-outline"
+        variant="accent"
+        isDisabled={isOffline}
+        isBusy={isPending}
+        onPress={() => returnCall(call)}
+      />
     </>
   );
 }

@@ -17,11 +17,16 @@ function CallBanner({ call }: { call: Call }): ReactElement {
   const [client] = useRecord("clients", call.clientId);
   const elapsedTime = useElapsedTime(call.connectedAt ?? call.createdAt);
   const name = describeRemoteParty(call, client, country);
-  const party = client?.pets.length ? t("calls.clientWithPets", { name, pets: formatPetNames(client) }) : name;
+  const party = client?.pets.length
+    ? t("calls.clientWithPets", { name, pets: formatPetNames(client) })
+    : name;
 
   const isRingingIn = call.direction === "in" && !call.connectedAt;
-  const progress = call.connectedAt ? `${describeProgress(call)} ${elapsedTime}` : describeProgress(call);
-  const opensThread = call.direction === "in" && call.conversationId !== null && call.conversationId !== selectedId;
+  const progress = call.connectedAt
+    ? `${describeProgress(call)} ${elapsedTime}`
+    : describeProgress(call);
+  const opensThread =
+    call.direction === "in" && call.conversationId !== null && call.conversationId !== selectedId;
   const callActionLabel = call.route === "device" ? t("calls.report.title") : t("calls.showCall");
 
   return (
@@ -31,7 +36,9 @@ function CallBanner({ call }: { call: Call }): ReactElement {
       title={`${isRingingIn ? t("calls.direction.in") : progress}:`}
       text={party}
       actionLabel={opensThread ? t("common.openThread") : callActionLabel}
-      onPress={() => router.push(opensThread ? `/inbox/${call.conversationId}` : `/calls/${call.id}`)}
+      onPress={() =>
+        router.push(opensThread ? `/inbox/${call.conversationId}` : `/calls/${call.id}`)
+      }
     />
   );
 }
@@ -43,6 +50,12 @@ export function CallBanners(): ReactElement[] {
   // Offline, a cached call's state cannot be trusted.
   const isOffline = useIsOffline();
   return Object.values(useRecords("calls"))
-    .filter((call) => !isOffline && !call.outcome && (call.memberId ?? member.id) === member.id && call.id !== selectedId)
+    .filter(
+      (call) =>
+        !isOffline &&
+        !call.outcome &&
+        (call.memberId ?? member.id) === member.id &&
+        call.id !== selectedId,
+    )
     .map((call) => <CallBanner key={call.id} call={call} />);
 }

@@ -18,7 +18,12 @@ function CallBackButton({ call }: { call: Call }): ReactElement {
   const { identity, returnCall } = usePlaceCall();
   return (
     <View className="py-2">
-      <TagButton tone="accent" icon="phone-outline" label={t("calls.callBackAs", { identity: t(`identity.${identity.callerIdShown}`) })} onPress={() => returnCall(call)} />
+      <TagButton
+        tone="accent"
+        icon="phone-outline"
+        label={t("calls.callBackAs", { identity: t(`identity.${identity.callerIdShown}`) })}
+        onPress={() => returnCall(call)}
+      />
     </View>
   );
 }
@@ -30,9 +35,17 @@ export function CallEntry({ call }: { call: Call }): ReactElement {
   const color = isMissed ? "danger" : "quiet";
   return (
     <View className="items-center">
-      <Pressable role="button" onPress={() => router.push(`/calls/${call.id}`)} className="min-h-11 max-w-full flex-row items-center gap-2 active:opacity-70">
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/calls/${call.id}`)}
+        className="min-h-11 max-w-full flex-row items-center gap-2 active:opacity-70"
+      >
         <Icon name={getCallAppearance(call).icon} size={18} color={color} />
-        <Text variant="meta" color={color} className="shrink">{`${summarizeCall(call, member.id)} · ${formatTime(call.createdAt, practice.timezone)}`}</Text>
+        <Text
+          variant="meta"
+          color={color}
+          className="shrink"
+        >{`${summarizeCall(call, member.id)} · ${formatTime(call.createdAt, practice.timezone)}`}</Text>
       </Pressable>
       {call.note !== "" && (
         <Text variant="meta" color="ink" selectable className="w-full max-w-md text-center">

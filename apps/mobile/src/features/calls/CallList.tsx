@@ -1,6 +1,6 @@
 import { callsApi } from "@longlead/shared/api/calls";
 import type { Call, CallQuery } from "@longlead/shared/schemas/calls";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { ChoiceGroup } from "@/components/forms/ChoiceGroup";
@@ -18,11 +18,19 @@ import { useIsOffline, useMembership, useRecord, useWorkspace } from "@/services
 import { usePagedRecords } from "@/services/workspace/usePagedRecords";
 
 import { CallerIdTag } from "./CallerIdTag";
-import { describeRemoteParty, getCallAppearance, isMissedIncomingCall, summarizeCall } from "./describeCall";
+import {
+  describeRemoteParty,
+  getCallAppearance,
+  isMissedIncomingCall,
+  summarizeCall,
+} from "./describeCall";
 import { TakeCallsPrompt } from "./TakeCallsPrompt";
 import { usePlaceCall } from "./usePlaceCall";
 
-const FILTERS: Record<CallQuery["filter"], (call: Call) => boolean> = { all: () => true, missed: isMissedIncomingCall };
+const FILTERS: Record<CallQuery["filter"], (call: Call) => boolean> = {
+  all: () => true,
+  missed: isMissedIncomingCall,
+};
 const getSortKey = (call: Call): string => call.createdAt;
 
 function CallRow({ call }: { call: Call }): ReactElement {
@@ -38,7 +46,10 @@ function CallRow({ call }: { call: Call }): ReactElement {
   // The call-back button overlaps the row without being inside it, as buttons must not nest.
   return (
     <View className="justify-center">
-      <CardButton isSelected={call.id === selectedId} onPress={() => openFromList(`/calls/${call.id}`)}>
+      <CardButton
+        isSelected={call.id === selectedId}
+        onPress={() => openFromList(`/calls/${call.id}`)}
+      >
         <Summary {...getCallAppearance(call)} title={name} detail={summarizeCall(call, member.id)}>
           <Text variant="meta">{formatMoment(call.createdAt)}</Text>
         </Summary>
@@ -46,7 +57,12 @@ function CallRow({ call }: { call: Call }): ReactElement {
       </CardButton>
       {call.remoteE164 !== null && (
         <View className="absolute right-3.5">
-          <IconButton icon="phone-outline" label={t("calls.callBackName", { name })} isDisabled={isOffline} onPress={() => returnCall(call)} />
+          <IconButton
+            icon="phone-outline"
+            label={t("calls.callBackName", { name })}
+            isDisabled={isOffline}
+            onPress={() => returnCall(call)}
+          />
         </View>
       )}
     </View>
@@ -59,7 +75,8 @@ export function CallList(): ReactElement {
   const calls = usePagedRecords({
     kind: "calls",
     parameters: { filter },
-    fetchPage: (cursor, signal) => api.sendRequest(callsApi.listCalls, { query: { filter, cursor }, signal }),
+    fetchPage: (cursor, signal) =>
+      api.sendRequest(callsApi.listCalls, { query: { filter, cursor }, signal }),
     isMatch: FILTERS[filter],
     getSortKey,
     isDescending: true,
@@ -71,7 +88,15 @@ export function CallList(): ReactElement {
       action={{ icon: "dialpad", label: t("calls.openDialer"), href: "/calls/dial" }}
       controls={
         <>
-          <ChoiceGroup label={t("common.filter")} choices={(["all", "missed"] as const).map((value) => ({ value, label: t(`calls.filters.${value}`) }))} value={filter} onChange={setFilter} />
+          <ChoiceGroup
+            label={t("common.filter")}
+            choices={(["all", "missed"] as const).map((value) => ({
+              value,
+              label: t(`calls.filters.${value}`),
+            }))}
+            value={filter}
+            onChange={setFilter}
+          />
           <View className="flex-row">
             <CallerIdTag />
           </View>
@@ -79,7 +104,12 @@ export function CallList(): ReactElement {
         </>
       }
     >
-      <PagedList key={filter} {...calls} renderRow={(call) => <CallRow call={call} />} emptyState={<EmptyState icon="phone-outline" text={t(`calls.empty.${filter}`)} />} />
+      <PagedList
+        key={filter}
+        {...calls}
+        renderRow={(call) => <CallRow call={call} />}
+        emptyState={<EmptyState icon="phone-outline" text={t(`calls.empty.${filter}`)} />}
+      />
     </ListPane>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { callsApi } from "@longlead/shared/api/calls";
-import { callNoteSchema, type Call } from "@longlead/shared/schemas/calls";
-import { useState, type ReactElement } from "react";
+import { type Call, callNoteSchema } from "@longlead/shared/schemas/calls";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { FormDialog } from "@/components/forms/FormDialog";
@@ -14,15 +14,33 @@ import { useWorkspace } from "@/services/workspace/hooks";
 
 function NoteDialog({ call, onClose }: { call: Call; onClose: () => void }): ReactElement {
   const { api, cache } = useWorkspace();
-  const form = useForm({ defaultValues: { note: call.note }, resolver: zodResolver(callNoteSchema) });
+  const form = useForm({
+    defaultValues: { note: call.note },
+    resolver: zodResolver(callNoteSchema),
+  });
 
   async function saveNote(body: { note: string }): Promise<void> {
-    cache.storeChanges({ calls: [await api.sendRequest(callsApi.saveCallNote, { id: call.id, body })] });
+    cache.storeChanges({
+      calls: [await api.sendRequest(callsApi.saveCallNote, { id: call.id, body })],
+    });
     onClose();
   }
   return (
-    <FormDialog title={t("calls.noteTitle")} form={form} submitLabel={t("common.save")} onSubmit={saveNote} onClose={onClose}>
-      <FormTextField control={form.control} name="note" label={t("calls.note")} multiline autoFocus className="h-32" />
+    <FormDialog
+      title={t("calls.noteTitle")}
+      form={form}
+      submitLabel={t("common.save")}
+      onSubmit={saveNote}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t("calls.note")}
+        multiline
+        autoFocus
+        className="h-32"
+      />
     </FormDialog>
   );
 }
@@ -36,7 +54,12 @@ export function CallNote({ call }: { call: Call }): ReactElement {
           <Text selectable>{call.note}</Text>
         </Card>
       )}
-      <Button label={call.note ? t("calls.editNote") : t("calls.addNote")} icon="pencil-outline" variant="neutral" onPress={() => setIsEditing(true)} />
+      <Button
+        label={call.note ? t("calls.editNote") : t("calls.addNote")}
+        icon="pencil-outline"
+        variant="neutral"
+        onPress={() => setIsEditing(true)}
+      />
       {isEditing && <NoteDialog call={call} onClose={() => setIsEditing(false)} />}
     </>
   );

@@ -20,7 +20,12 @@ import { useMembership, useRecord } from "@/services/workspace/hooks";
 
 import { CallActions } from "./CallActions";
 import { CallNote } from "./CallNote";
-import { describeCallerId, describeProgress, describeRemoteParty, getCallAppearance } from "./describeCall";
+import {
+  describeCallerId,
+  describeProgress,
+  describeRemoteParty,
+  getCallAppearance,
+} from "./describeCall";
 import { DeviceCallReport } from "./DeviceCallReport";
 import { Voicemail } from "./Voicemail";
 
@@ -31,9 +36,21 @@ function CallFacts({ call }: { call: Call }): ReactElement {
   return (
     <Card className="flex-row flex-wrap">
       <Fact label={t(`calls.direction.${call.direction}`)} value={formatMoment(call.createdAt)} />
-      {call.remoteE164 !== null && <Fact label={t("calls.number")} value={formatPhoneNumber(call.remoteE164, practice.country)} />}
-      {call.memberName !== null && <Fact label={t(`calls.memberLabel.${call.direction}`)} value={call.memberName} />}
-      {callerId !== null && <Fact label={t("calls.callerId")} value={`${callerId} ${formatPhoneNumber(call.callerIdE164 ?? "", practice.country)}`.trim()} />}
+      {call.remoteE164 !== null && (
+        <Fact
+          label={t("calls.number")}
+          value={formatPhoneNumber(call.remoteE164, practice.country)}
+        />
+      )}
+      {call.memberName !== null && (
+        <Fact label={t(`calls.memberLabel.${call.direction}`)} value={call.memberName} />
+      )}
+      {callerId !== null && (
+        <Fact
+          label={t("calls.callerId")}
+          value={`${callerId} ${formatPhoneNumber(call.callerIdE164 ?? "", practice.country)}`.trim()}
+        />
+      )}
     </Card>
   );
 }
@@ -46,14 +63,21 @@ export function CallScreen({ callId }: { callId: string }): ReactElement {
   if (!call) return <LoadingScreen title={t("calls.title")} parentHref="/calls" query={query} />;
 
   const isOwn = call.memberId === member.id;
-  const needsReport = isOwn && call.route === "device" && (!call.outcome || call.outcome === "unverified");
+  const needsReport =
+    isOwn && call.route === "device" && (!call.outcome || call.outcome === "unverified");
   const hasActions = call.outcome ? call.remoteE164 !== null : isOwn && call.route === "provider";
 
   return (
     <Screen
       header={
         <ScreenHeader title={t("calls.title")} parentHref="/calls" isListDetail>
-          {call.conversationId !== null && <IconButton icon="chat-outline" label={t("common.openThread")} onPress={() => router.push(`/inbox/${call.conversationId}`)} />}
+          {call.conversationId !== null && (
+            <IconButton
+              icon="chat-outline"
+              label={t("common.openThread")}
+              onPress={() => router.push(`/inbox/${call.conversationId}`)}
+            />
+          )}
         </ScreenHeader>
       }
       footer={hasActions && <CallActions call={call} />}

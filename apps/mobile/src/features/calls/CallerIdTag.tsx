@@ -10,6 +10,9 @@ import { useMembership } from "@/services/workspace/hooks";
 export function CallerIdTag(): ReactElement {
   const { member, practice } = useMembership();
   const { callerIdShown, callerIdE164 } = resolveCallIdentity(practice, member);
-  const label = t("calls.callsShow", { identity: t(`identity.${callerIdShown}`), number: formatPhoneNumber(callerIdE164 ?? "", practice.country) });
+  const label = t("calls.callsShow", {
+    identity: t(`identity.${callerIdShown}`),
+    number: formatPhoneNumber(callerIdE164 ?? "", practice.country),
+  });
   return <Tag tone={callerIdShown === "practice" ? "accent" : "caution"} label={label.trim()} />;
 }

@@ -19,7 +19,9 @@ export function ContactSync(): null {
 
   useEffect(() => {
     const activeSince = new Date(Date.now() - ACTIVE_PERIOD_MS).toISOString();
-    const activeClients = (syncsContacts ? listRecentConversations(cache, CACHE_LIMITS.conversations) : [])
+    const activeClients = (
+      syncsContacts ? listRecentConversations(cache, CACHE_LIMITS.conversations) : []
+    )
       .filter(({ lastMessageAt }) => lastMessageAt && lastMessageAt > activeSince)
       .flatMap(({ clientId }) => clients[clientId] ?? [])
       .filter(({ isUnknown, deletedAt }) => !isUnknown && !deletedAt);

@@ -7,9 +7,20 @@ import { Text } from "@/components/ui/Text";
 import { t } from "@/i18n";
 
 const DELETE_KEY = "delete";
-const KEY_ROWS = [["1", "2", "3"], ["4", "5", "6"], ["7", "8", "9"], ["+", "0", DELETE_KEY]];
+const KEY_ROWS = [
+  ["1", "2", "3"],
+  ["4", "5", "6"],
+  ["7", "8", "9"],
+  ["+", "0", DELETE_KEY],
+];
 
-export function Keypad({ digits, onChange }: { digits: string; onChange: (digits: string) => void }): ReactElement {
+export function Keypad({
+  digits,
+  onChange,
+}: {
+  digits: string;
+  onChange: (digits: string) => void;
+}): ReactElement {
   return (
     <View className="max-h-[370px] grow gap-3">
       {KEY_ROWS.map((row) => (

@@ -12,7 +12,12 @@ export function TakeCallsPrompt(): ReactElement | null {
   const { setTakesCalls } = useCallPreferences();
   if (takesCalls !== null || !member.mobileConfirmed || !practice.hasProvider) return null;
   return (
-    <Notice tone="accent" icon="phone-ring-outline" title={`${t("settings.takeCalls")}?`} text={t("settings.takeCallsDetail")}>
+    <Notice
+      tone="accent"
+      icon="phone-ring-outline"
+      title={`${t("settings.takeCalls")}?`}
+      text={t("settings.takeCallsDetail")}
+    >
       <TextButton label={t("common.notNow")} onPress={() => setTakesCalls(false)} />
       <TextButton label={t("common.turnOn")} onPress={() => setTakesCalls(true)} />
     </Notice>

@@ -9,7 +9,8 @@ import { installationStorage } from "@/stores/deviceState";
 const ledgerSchema = z.record(z.string(), z.string());
 
 const getLedgerPrefix = (memberId: string): string => `contacts/${memberId}/`;
-const getFingerprint = ({ firstName, lastName, mobileE164 }: PhoneContact): string => JSON.stringify([firstName, lastName, mobileE164]);
+const getFingerprint = ({ firstName, lastName, mobileE164 }: PhoneContact): string =>
+  JSON.stringify([firstName, lastName, mobileE164]);
 
 let lastSync: Promise<unknown> = Promise.resolve();
 
@@ -17,8 +18,12 @@ async function applyContacts(ledgerKey: string, contacts: PhoneContact[]): Promi
   if (!addressBook) return;
   const fingerprints = contacts.map(getFingerprint);
   const entries = Object.entries(readJson(installationStorage, ledgerKey, ledgerSchema) ?? {});
-  const staleIds = entries.filter(([fingerprint]) => !fingerprints.includes(fingerprint)).map(([, contactId]) => contactId);
-  const ledger = Object.fromEntries(entries.filter(([fingerprint]) => fingerprints.includes(fingerprint)));
+  const staleIds = entries
+    .filter(([fingerprint]) => !fingerprints.includes(fingerprint))
+    .map(([, contactId]) => contactId);
+  const ledger = Object.fromEntries(
+    entries.filter(([fingerprint]) => fingerprints.includes(fingerprint)),
+  );
   if (staleIds.length > 0) {
     await addressBook.removeContacts(staleIds);
     writeJson(installationStorage, ledgerKey, ledger);
@@ -31,13 +36,20 @@ async function applyContacts(ledgerKey: string, contacts: PhoneContact[]): Promi
 }
 
 /** Makes Longlead's entries in the phone's contacts match `contacts`. Runs never overlap. */
-export function syncPhoneContacts(memberId: string, practiceId: string, contacts: PhoneContact[]): Promise<void> {
+export function syncPhoneContacts(
+  memberId: string,
+  practiceId: string,
+  contacts: PhoneContact[],
+): Promise<void> {
   const sync = lastSync.then(() => applyContacts(getLedgerPrefix(memberId) + practiceId, contacts));
   lastSync = sync.catch(() => undefined);
   return sync;
 }
 
-export async function removeSyncedContacts(memberId: string, keptPracticeIds: string[]): Promise<void> {
+export async function removeSyncedContacts(
+  memberId: string,
+  keptPracticeIds: string[],
+): Promise<void> {
   for (const practiceId of listKeySuffixes(installationStorage, getLedgerPrefix(memberId))) {
     if (!keptPracticeIds.includes(practiceId)) await syncPhoneContacts(memberId, practiceId, []);
   }

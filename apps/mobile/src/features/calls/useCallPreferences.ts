@@ -20,16 +20,29 @@ export function useCallPreferences(): CallPreferences {
   const [syncsContacts = false, storeSyncsContacts] = useMMKVBoolean("syncsContacts", storage);
 
   async function changeContactSync(isOn: boolean): Promise<void> {
-    if (isOn && !(await addressBook?.requestPermission())) await explainDeniedPermission(t("permissions.contactsDenied"));
+    if (isOn && !(await addressBook?.requestPermission()))
+      await explainDeniedPermission(t("permissions.contactsDenied"));
     else storeSyncsContacts(isOn);
   }
 
   async function changeTakesCalls(takesCalls: boolean): Promise<void> {
-    queryClient.setQueryData(queryKeys.membership, await api.sendRequest(practicesApi.updateMembership, { body: { takesCalls } }));
+    queryClient.setQueryData(
+      queryKeys.membership,
+      await api.sendRequest(practicesApi.updateMembership, { body: { takesCalls } }),
+    );
     if (!takesCalls || !addressBook || syncsContacts) return;
-    const isAccepted = await askToConfirm({ title: t("settings.contacts"), text: t("settings.contactsDetail"), confirmLabel: t("common.turnOn"), cancelLabel: t("common.notNow") });
+    const isAccepted = await askToConfirm({
+      title: t("settings.contacts"),
+      text: t("settings.contactsDetail"),
+      confirmLabel: t("common.turnOn"),
+      cancelLabel: t("common.notNow"),
+    });
     if (isAccepted) await changeContactSync(true);
   }
 
-  return { syncsContacts, setSyncsContacts: useAction(changeContactSync).runAction, setTakesCalls: useAction(changeTakesCalls).runAction };
+  return {
+    syncsContacts,
+    setSyncsContacts: useAction(changeContactSync).runAction,
+    setTakesCalls: useAction(changeTakesCalls).runAction,
+  };
 }

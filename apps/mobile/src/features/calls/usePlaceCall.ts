@@ -1,5 +1,5 @@
 import { callsApi } from "@longlead/shared/api/calls";
-import { resolveCallIdentity, type CallIdentity } from "@longlead/shared/rules/identity";
+import { type CallIdentity, resolveCallIdentity } from "@longlead/shared/rules/identity";
 import type { Call } from "@longlead/shared/schemas/calls";
 import { router } from "expo-router";
 
@@ -27,14 +27,22 @@ export function usePlaceCall(): CallPlacer {
   const identity = resolveCallIdentity(practice, member);
   const needsMobile = identity.route === "provider" && !member.mobileConfirmed;
 
-  const { runAction: placeCall, isPending } = useAction(async (to: string, options?: { fromDevice: true }) => {
-    const request = { ...options, to, callerIdShown: resolveCallIdentity(practice, member, options?.fromDevice).callerIdShown };
-    const call = await runWithRequestId(JSON.stringify(request), (id) => api.sendRequest(callsApi.placeCall, { body: { ...request, id } }));
-    cache.storeChanges({ calls: [call] });
-    if (section === "calls" && selectedId) router.replace(`/calls/${call.id}`);
-    else router.push(`/calls/${call.id}`);
-    if (call.route === "device" && call.remoteE164) await phone.openDialer(call.remoteE164);
-  });
+  const { runAction: placeCall, isPending } = useAction(
+    async (to: string, options?: { fromDevice: true }) => {
+      const request = {
+        ...options,
+        to,
+        callerIdShown: resolveCallIdentity(practice, member, options?.fromDevice).callerIdShown,
+      };
+      const call = await runWithRequestId(JSON.stringify(request), (id) =>
+        api.sendRequest(callsApi.placeCall, { body: { ...request, id } }),
+      );
+      cache.storeChanges({ calls: [call] });
+      if (section === "calls" && selectedId) router.replace(`/calls/${call.id}`);
+      else router.push(`/calls/${call.id}`);
+      if (call.route === "device" && call.remoteE164) await phone.openDialer(call.remoteE164);
+    },
+  );
 
   function returnCall({ id, remoteE164 }: Call): void {
     if (needsMobile) router.push(`/calls/dial?callId=${id}`);

@@ -22,7 +22,13 @@ interface ActionCardProps {
   isDisabled?: boolean;
 }
 
-function ActionCard({ icon, label, onPress, isPrimary, isDisabled }: ActionCardProps): ReactElement {
+function ActionCard({
+  icon,
+  label,
+  onPress,
+  isPrimary,
+  isDisabled,
+}: ActionCardProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -32,7 +38,12 @@ function ActionCard({ icon, label, onPress, isPrimary, isDisabled }: ActionCardP
       style={{ boxShadow: cardShadow }}
     >
       <Avatar icon={icon} />
-      <Text variant="label" color={isPrimary ? "onPrimary" : "heading"} className="text-center" maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="label"
+        color={isPrimary ? "onPrimary" : "heading"}
+        className="text-center"
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </Text>
     </Pressable>
@@ -53,10 +64,30 @@ export function ClientActions({ client }: { client: Client }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2.5">
       <ActionCard icon="chat-outline" label={t("clients.chat")} onPress={() => openThread("app")} />
-      <ActionCard icon="message-text-outline" label={t("clients.text")} onPress={() => openThread("sms")} />
-      <ActionCard icon="phone-outline" label={t("calls.call")} isDisabled={isUnreachable} onPress={() => router.push(`/calls/dial?clientId=${client.id}`)} />
-      <ActionCard icon="video-outline" label={t("video.start")} isPrimary isDisabled={isUnreachable} onPress={startVideo} />
-      <ActionCard icon="link-variant" label={t("invite.action")} isDisabled={isUnreachable} onPress={sendInvite} />
+      <ActionCard
+        icon="message-text-outline"
+        label={t("clients.text")}
+        onPress={() => openThread("sms")}
+      />
+      <ActionCard
+        icon="phone-outline"
+        label={t("calls.call")}
+        isDisabled={isUnreachable}
+        onPress={() => router.push(`/calls/dial?clientId=${client.id}`)}
+      />
+      <ActionCard
+        icon="video-outline"
+        label={t("video.start")}
+        isPrimary
+        isDisabled={isUnreachable}
+        onPress={startVideo}
+      />
+      <ActionCard
+        icon="link-variant"
+        label={t("invite.action")}
+        isDisabled={isUnreachable}
+        onPress={sendInvite}
+      />
     </View>
   );
 }

@@ -32,8 +32,18 @@ function ContactCard({ client }: { client: Client }): ReactElement {
   const { api, cache } = useWorkspace();
   const { country } = useMembership().practice;
   const unlink = useAction(async () => {
-    if (!(await askToConfirm({ title: t("clients.unlinkTitle"), text: t("clients.unlinkText"), confirmLabel: t("clients.unlink"), isDestructive: true }))) return;
-    cache.storeChanges({ clients: [await api.sendRequest(clientsApi.unlinkCompanion, { id: client.id })] });
+    if (
+      !(await askToConfirm({
+        title: t("clients.unlinkTitle"),
+        text: t("clients.unlinkText"),
+        confirmLabel: t("clients.unlink"),
+        isDestructive: true,
+      }))
+    )
+      return;
+    cache.storeChanges({
+      clients: [await api.sendRequest(clientsApi.unlinkCompanion, { id: client.id })],
+    });
   });
 
   return (
@@ -56,18 +66,30 @@ function ContactCard({ client }: { client: Client }): ReactElement {
 
 export function ClientDetailScreen({ clientId }: { clientId: string }): ReactElement {
   const [client, query] = useRecord("clients", clientId);
-  if (!client) return <LoadingScreen title={t("clients.fallbackName")} parentHref="/clients" query={query} />;
+  if (!client)
+    return <LoadingScreen title={t("clients.fallbackName")} parentHref="/clients" query={query} />;
 
   const header = (
     <ScreenHeader title={formatClientName(client)} parentHref="/clients" isListDetail>
-      {!client.deletedAt && <Button label={t("common.edit")} icon="pencil-outline" variant="neutral" onPress={() => router.push(`/clients/${clientId}/edit`)} />}
+      {!client.deletedAt && (
+        <Button
+          label={t("common.edit")}
+          icon="pencil-outline"
+          variant="neutral"
+          onPress={() => router.push(`/clients/${clientId}/edit`)}
+        />
+      )}
     </ScreenHeader>
   );
   if (client.deletedAt) {
     return (
       <Screen header={header}>
         <EmptyState icon="archive-outline" tone="neutral" text={t("clients.deleted")}>
-          <Button label={t("common.openThread")} variant="neutral" onPress={() => router.push(`/inbox/${client.conversationId}`)} />
+          <Button
+            label={t("common.openThread")}
+            variant="neutral"
+            onPress={() => router.push(`/inbox/${client.conversationId}`)}
+          />
         </EmptyState>
       </Screen>
     );

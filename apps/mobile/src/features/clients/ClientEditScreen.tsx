@@ -8,5 +8,9 @@ import { ClientForm } from "./ClientForm";
 
 export function ClientEditScreen({ clientId }: { clientId: string }): ReactElement {
   const [client, query] = useRecord("clients", clientId);
-  return client ? <ClientForm client={client} /> : <LoadingScreen title={t("clientForm.editTitle")} parentHref="/clients" query={query} />;
+  return client ? (
+    <ClientForm client={client} />
+  ) : (
+    <LoadingScreen title={t("clientForm.editTitle")} parentHref="/clients" query={query} />
+  );
 }

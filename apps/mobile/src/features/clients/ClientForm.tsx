@@ -3,7 +3,7 @@ import { clientsApi } from "@longlead/shared/api/clients";
 import { formatClientName } from "@longlead/shared/format/names";
 import type { Client, ClientInput } from "@longlead/shared/schemas/clients";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { FormTextField } from "@/components/forms/FormTextField";
@@ -20,7 +20,7 @@ import { useAction } from "@/services/useAction";
 import { useMembership, useWorkspace } from "@/services/workspace/hooks";
 import { askToConfirm } from "@/stores/feedback";
 
-import { createClientFormSchema, getFormValues, type ClientFormValues } from "./clientFormSchema";
+import { type ClientFormValues, createClientFormSchema, getFormValues } from "./clientFormSchema";
 import { PetFields } from "./PetFields";
 
 /** Edits `client`, or adds a new one when it is omitted. */
@@ -28,19 +28,30 @@ export function ClientForm({ client }: { client?: Client }): ReactElement {
   const { api, cache } = useWorkspace();
   const { country } = useMembership().practice;
   const [defaultValues] = useState(() => getFormValues(client, country));
-  const form = useForm<ClientFormValues, unknown, ClientInput>({ defaultValues, resolver: zodResolver(createClientFormSchema(country)) });
+  const form = useForm<ClientFormValues, unknown, ClientInput>({
+    defaultValues,
+    resolver: zodResolver(createClientFormSchema(country)),
+  });
   const { control, formState } = form;
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   /** Sends only the edited fields, so that a colleague's simultaneous edit of another survives. */
   function updateClient(id: string, values: ClientInput): Promise<Client> {
-    const isEdited = (name: keyof ClientInput): boolean => JSON.stringify(form.getValues(name)) !== JSON.stringify(defaultValues[name]);
-    const edits = Object.fromEntries(Object.entries(values).filter(([name]) => isEdited(name as keyof ClientInput)));
-    return api.sendRequest(clientsApi.updateClient, { id, body: { ...edits, knownPetIds: defaultValues.pets.flatMap((pet) => pet.id ?? []) } });
+    const isEdited = (name: keyof ClientInput): boolean =>
+      JSON.stringify(form.getValues(name)) !== JSON.stringify(defaultValues[name]);
+    const edits = Object.fromEntries(
+      Object.entries(values).filter(([name]) => isEdited(name as keyof ClientInput)),
+    );
+    return api.sendRequest(clientsApi.updateClient, {
+      id,
+      body: { ...edits, knownPetIds: defaultValues.pets.flatMap((pet) => pet.id ?? []) },
+    });
   }
 
   const { submitForm, isSubmitting, formError } = useSubmit(form, async (values) => {
-    const saved = await (client ? updateClient(client.id, values) : api.sendRequest(clientsApi.createClient, { body: values }));
+    const saved = await (client
+      ? updateClient(client.id, values)
+      : api.sendRequest(clientsApi.createClient, { body: values }));
     cache.storeChanges({ clients: [saved] });
     allowLeaving();
     router.dismissTo(`/clients/${saved.id}`);
@@ -48,15 +59,30 @@ export function ClientForm({ client }: { client?: Client }): ReactElement {
 
   const deletion = useAction(async (target: Client) => {
     const title = t("clientForm.deleteTitle", { name: formatClientName(target) });
-    if (!(await askToConfirm({ title, text: t("clientForm.deleteText"), confirmLabel: t("common.delete"), isDestructive: true }))) return;
-    cache.storeChanges({ clients: [await api.sendRequest(clientsApi.deleteClient, { id: target.id })] });
+    if (
+      !(await askToConfirm({
+        title,
+        text: t("clientForm.deleteText"),
+        confirmLabel: t("common.delete"),
+        isDestructive: true,
+      }))
+    )
+      return;
+    cache.storeChanges({
+      clients: [await api.sendRequest(clientsApi.deleteClient, { id: target.id })],
+    });
     allowLeaving();
     openSection("clients");
   });
 
   return (
     <Screen
-      header={<ScreenHeader title={client ? t("clientForm.editTitle") : t("clientForm.newTitle")} parentHref={client ? `/clients/${client.id}` : "/clients"} />}
+      header={
+        <ScreenHeader
+          title={client ? t("clientForm.editTitle") : t("clientForm.newTitle")}
+          parentHref={client ? `/clients/${client.id}` : "/clients"}
+        />
+      }
       footer={
         <>
           {formError && <Notice tone="danger" title={t("common.notSaved")} text={formError} />}
@@ -65,14 +91,52 @@ export function ClientForm({ client }: { client?: Client }): ReactElement {
       }
     >
       <Card>
-        <FormTextField control={control} name="firstName" label={t("clientForm.firstName")} autoCapitalize="words" autoComplete="off" autoCorrect={false} />
-        <FormTextField control={control} name="lastName" label={t("clientForm.lastName")} autoCapitalize="words" autoComplete="off" autoCorrect={false} />
-        <FormTextField control={control} name="mobileE164" label={t("clientForm.mobile")} inputMode="tel" autoComplete="off" />
-        {client?.companionLinked && formState.dirtyFields.mobileE164 && <Notice text={t("clientForm.numberChangeWarning")} />}
-        <FormTextField control={control} name="email" label={t("clientForm.email")} inputMode="email" autoCapitalize="none" autoComplete="off" autoCorrect={false} />
+        <FormTextField
+          control={control}
+          name="firstName"
+          label={t("clientForm.firstName")}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="lastName"
+          label={t("clientForm.lastName")}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="mobileE164"
+          label={t("clientForm.mobile")}
+          inputMode="tel"
+          autoComplete="off"
+        />
+        {client?.companionLinked && formState.dirtyFields.mobileE164 && (
+          <Notice text={t("clientForm.numberChangeWarning")} />
+        )}
+        <FormTextField
+          control={control}
+          name="email"
+          label={t("clientForm.email")}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
       </Card>
       <PetFields control={control} />
-      {client && <Button label={t("clientForm.delete")} icon="trash-can-outline" variant="dangerTinted" isBusy={deletion.isPending} onPress={() => deletion.runAction(client)} />}
+      {client && (
+        <Button
+          label={t("clientForm.delete")}
+          icon="trash-can-outline"
+          variant="dangerTinted"
+          isBusy={deletion.isPending}
+          onPress={() => deletion.runAction(client)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { SearchField } from "@/components/forms/SearchField";
 import { PagedList } from "@/components/layout/PagedList";
@@ -21,12 +21,25 @@ export function ClientList(): ReactElement {
   const openFromList = useOpenFromList();
 
   return (
-    <ListPane title={t("sections.clients")} action={{ icon: "plus", label: t("clients.add"), href: "/clients/new" }} controls={<SearchField value={searchText} onChange={setSearchText} />}>
+    <ListPane
+      title={t("sections.clients")}
+      action={{ icon: "plus", label: t("clients.add"), href: "/clients/new" }}
+      controls={<SearchField value={searchText} onChange={setSearchText} />}
+    >
       <PagedList
         {...clients}
-        emptyState={searchText ? <EmptyState icon="magnify" text={t("clients.noMatches")} /> : <EmptyState icon="account-multiple-outline" text={t("clients.empty")} />}
+        emptyState={
+          searchText ? (
+            <EmptyState icon="magnify" text={t("clients.noMatches")} />
+          ) : (
+            <EmptyState icon="account-multiple-outline" text={t("clients.empty")} />
+          )
+        }
         renderRow={(client) => (
-          <CardButton isSelected={client.id === selectedId} onPress={() => openFromList(`/clients/${client.id}`)}>
+          <CardButton
+            isSelected={client.id === selectedId}
+            onPress={() => openFromList(`/clients/${client.id}`)}
+          >
             <Summary {...describeClient(client, country)} />
           </CardButton>
         )}

@@ -1,5 +1,5 @@
 import type { Client } from "@longlead/shared/schemas/clients";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Pressable } from "react-native";
 
 import { SearchField } from "@/components/forms/SearchField";
@@ -15,14 +15,26 @@ import { useClients } from "./queries";
 
 const MAX_SUGGESTIONS = 6;
 
-export function ClientPicker({ title, onPick, onClose }: { title: string; onPick: (client: Client) => void; onClose: () => void }): ReactElement {
+export function ClientPicker({
+  title,
+  onPick,
+  onClose,
+}: {
+  title: string;
+  onPick: (client: Client) => void;
+  onClose: () => void;
+}): ReactElement {
   const [searchText, setSearchText] = useState("");
   const { items, query } = useClients(searchText);
   const { country } = useMembership().practice;
   const clients = items.filter(({ isUnknown }) => !isUnknown);
 
   return (
-    <Dialog title={title} onClose={onClose} actions={<Button label={t("common.cancel")} variant="neutral" onPress={onClose} />}>
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={<Button label={t("common.cancel")} variant="neutral" onPress={onClose} />}
+    >
       <SearchField value={searchText} onChange={setSearchText} />
       {clients.slice(0, MAX_SUGGESTIONS).map((client) => (
         <Pressable
@@ -38,7 +50,9 @@ export function ClientPicker({ title, onPick, onClose }: { title: string; onPick
         </Pressable>
       ))}
       {clients.length > MAX_SUGGESTIONS && <Text variant="meta">{t("clients.searchForMore")}</Text>}
-      {clients.length === 0 && !query.isFetching && <Text variant="meta">{t("clients.noMatches")}</Text>}
+      {clients.length === 0 && !query.isFetching && (
+        <Text variant="meta">{t("clients.noMatches")}</Text>
+      )}
     </Dialog>
   );
 }

@@ -1,5 +1,5 @@
 import type { Pet } from "@longlead/shared/schemas/clients";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -18,10 +18,19 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   return (
     <Card className="flex-row flex-wrap items-center">
-      <Summary icon={SPECIES_ICONS[pet.species]} title={pet.name} detail={describePet(pet, now)} />
-      <View className="max-w-full flex-row items-center gap-1">
-        <RelationshipTag pet={pet} />
-        <IconButton icon="history" variant="plain" label={t("relationship.historyFor", { pet: pet.name })} onPress={() => setIsHistoryOpen(true)} />
+      <View className="shrink grow basis-60 flex-row items-center gap-1">
+        <Summary
+          icon={SPECIES_ICONS[pet.species]}
+          title={pet.name}
+          detail={describePet(pet, now)}
+          badge={<RelationshipTag pet={pet} />}
+        />
+        <IconButton
+          icon="history"
+          variant="plain"
+          label={t("relationship.historyFor", { pet: pet.name })}
+          onPress={() => setIsHistoryOpen(true)}
+        />
       </View>
       {!pet.vcpr && <ConfirmRelationshipButton pet={pet} />}
       {isHistoryOpen && <HistoryDialog pet={pet} onClose={() => setIsHistoryOpen(false)} />}

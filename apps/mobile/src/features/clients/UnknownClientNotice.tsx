@@ -4,7 +4,7 @@ import { formatPhoneNumber } from "@longlead/shared/format/phone";
 import { hasPhoneNumber } from "@longlead/shared/rules/identity";
 import type { Client } from "@longlead/shared/schemas/clients";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { Notice } from "@/components/ui/Notice";
 import { TextButton } from "@/components/ui/TextButton";
@@ -23,11 +23,21 @@ export function UnknownClientNotice({ client }: { client: Client }): ReactElemen
   const merge = useAction(async (target: Client) => {
     const isConfirmed = await askToConfirm({
       title: t("unknown.mergeTitle", { name: formatClientName(target) }),
-      text: t("unknown.mergeText", { oldNumber: formatPhoneNumber(target.mobileE164, country), newNumber: formatPhoneNumber(client.mobileE164, country) }),
+      text: t("unknown.mergeText", {
+        oldNumber: formatPhoneNumber(target.mobileE164, country),
+        newNumber: formatPhoneNumber(client.mobileE164, country),
+      }),
       confirmLabel: t("unknown.mergeConfirm"),
     });
     if (!isConfirmed) return;
-    cache.storeChanges({ clients: [await api.sendRequest(clientsApi.mergeClient, { id: client.id, body: { targetClientId: target.id } })] });
+    cache.storeChanges({
+      clients: [
+        await api.sendRequest(clientsApi.mergeClient, {
+          id: client.id,
+          body: { targetClientId: target.id },
+        }),
+      ],
+    });
     router.replace(`/inbox/${target.conversationId}`);
   });
 
@@ -36,9 +46,18 @@ export function UnknownClientNotice({ client }: { client: Client }): ReactElemen
     <>
       <Notice icon="account-question-outline" text={t("unknown.text")}>
         <TextButton label={t("unknown.merge")} onPress={() => setIsPickerOpen(true)} />
-        <TextButton label={t("unknown.addDetails")} onPress={() => router.push(`/clients/${client.id}/edit`)} />
+        <TextButton
+          label={t("unknown.addDetails")}
+          onPress={() => router.push(`/clients/${client.id}/edit`)}
+        />
       </Notice>
-      {isPickerOpen && <ClientPicker title={t("unknown.pickTitle")} onPick={merge.runAction} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <ClientPicker
+          title={t("unknown.pickTitle")}
+          onPick={merge.runAction}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -7,9 +7,20 @@ import type { IconName } from "@/components/ui/Icon";
 import { t } from "@/i18n";
 import type { Tone } from "@/theme/theme";
 
-export const SPECIES_ICONS: Record<Species, IconName> = { dog: "dog", cat: "cat", bird: "bird", rabbit: "rabbit-variant-outline", reptile: "tortoise", horse: "horse-variant", other: "paw-outline" };
+export const SPECIES_ICONS: Record<Species, IconName> = {
+  dog: "dog",
+  cat: "cat",
+  bird: "bird",
+  rabbit: "rabbit-variant-outline",
+  reptile: "tortoise",
+  horse: "horse-variant",
+  other: "paw-outline",
+};
 
-export function describeClient(client: Client, country: string): { icon: IconName; tone: Tone; title: string; detail: string } {
+export function describeClient(
+  client: Client,
+  country: string,
+): { icon: IconName; tone: Tone; title: string; detail: string } {
   const [firstPet] = client.pets;
   return {
     icon: firstPet ? SPECIES_ICONS[firstPet.species] : "account-outline",
@@ -20,7 +31,9 @@ export function describeClient(client: Client, country: string): { icon: IconNam
 }
 
 export function describePet({ species, birthDate }: Pet, now: number): string {
-  return [t(`species.${species}`), birthDate && formatAge(birthDate, now)].filter(Boolean).join(", ");
+  return [t(`species.${species}`), birthDate && formatAge(birthDate, now)]
+    .filter(Boolean)
+    .join(", ");
 }
 
 /** How a sentence refers to the client. */

@@ -2,8 +2,8 @@ import { clientsApi } from "@longlead/shared/api/clients";
 import { resolveMessageRoute } from "@longlead/shared/rules/identity";
 import type { Client } from "@longlead/shared/schemas/clients";
 
-import { useDeviceTexts } from "@/features/thread/useDeviceTexts";
 import { describeRoute } from "@/features/thread/routeLabels";
+import { useDeviceTexts } from "@/features/thread/useDeviceTexts";
 import { t } from "@/i18n";
 import { useAction } from "@/services/useAction";
 import { useRequestId } from "@/services/useRequestId";
@@ -20,10 +20,16 @@ export function useSendInvite(client: Client): () => void {
 
   return useAction(async () => {
     const route = resolveMessageRoute(practice, client, "sms");
-    const text = t("invite.text", { name: getShortName(client, practice.country), route: describeRoute(route, practice).label });
-    if (!(await askToConfirm({ title: t("invite.action"), text, confirmLabel: t("invite.send") }))) return;
+    const text = t("invite.text", {
+      name: getShortName(client, practice.country),
+      route: describeRoute(route, practice).label,
+    });
+    if (!(await askToConfirm({ title: t("invite.action"), text, confirmLabel: t("invite.send") })))
+      return;
 
-    const message = await runWithRequestId(client.id, (id) => api.sendRequest(clientsApi.sendInvite, { id: client.id, body: { ...route, id } }));
+    const message = await runWithRequestId(client.id, (id) =>
+      api.sendRequest(clientsApi.sendInvite, { id: client.id, body: { ...route, id } }),
+    );
     cache.storeChanges({ messages: [message] });
     if (message.sentAs === "mobile") await finishText(message);
     else showToast(t("invite.sent"));

@@ -17,13 +17,31 @@ export function ClientSessions({ clientId }: { clientId: string }): ReactElement
   return (
     <>
       <SectionHeading title={t("video.consults")}>
-        <Button label={t("schedule.title")} icon="calendar-plus-outline" variant="neutral" isDisabled={isOffline} onPress={() => router.push(`/video/schedule?clientId=${clientId}`)} />
+        <Button
+          label={t("schedule.title")}
+          icon="calendar-plus-outline"
+          variant="neutral"
+          isDisabled={isOffline}
+          onPress={() => router.push(`/video/schedule?clientId=${clientId}`)}
+        />
       </SectionHeading>
       {items.map((session) => (
         <SessionCard key={session.id} session={session} title={session.petName} />
       ))}
-      {items.length === 0 && (query.isSuccess ? <Text color="quiet">{t("video.noneForClient")}</Text> : <LoadStatus query={query} />)}
-      {query.hasNextPage && <Button label={t("common.showMore")} variant="plain" isBusy={query.isFetching} onPress={() => void query.fetchNextPage()} />}
+      {items.length === 0 &&
+        (query.isSuccess ? (
+          <Text color="quiet">{t("video.noneForClient")}</Text>
+        ) : (
+          <LoadStatus query={query} />
+        ))}
+      {query.hasNextPage && (
+        <Button
+          label={t("common.showMore")}
+          variant="plain"
+          isBusy={query.isFetching}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
     </>
   );
 }

@@ -25,37 +25,87 @@ export function BookingActions({ session }: { session: Session }): ReactElement 
   const { id } = session;
 
   const takeOver = useAction(async () => {
-    cache.storeChanges({ sessions: [await api.sendRequest(sessionsApi.updateSession, { id, body: { hostId: member.id } })] });
+    cache.storeChanges({
+      sessions: [
+        await api.sendRequest(sessionsApi.updateSession, { id, body: { hostId: member.id } }),
+      ],
+    });
   });
   const cancellation = useAction(async () => {
     const text = client && describeClientNotice(client, practice);
-    if (!(await askToConfirm({ title: t("video.cancelTitle"), text, confirmLabel: t("video.cancel"), cancelLabel: t("video.keep"), isDestructive: true }))) return;
+    if (
+      !(await askToConfirm({
+        title: t("video.cancelTitle"),
+        text,
+        confirmLabel: t("video.cancel"),
+        cancelLabel: t("video.keep"),
+        isDestructive: true,
+      }))
+    )
+      return;
     cache.storeChanges({ sessions: [await api.sendRequest(sessionsApi.cancelSession, { id })] });
   });
 
   if (!canChangeSession(session, member)) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {session.hostId !== member.id && <Button label={t("video.takeOver")} variant="neutral" isBusy={takeOver.isPending} onPress={takeOver.runAction} />}
+      {session.hostId !== member.id && (
+        <Button
+          label={t("video.takeOver")}
+          variant="neutral"
+          isBusy={takeOver.isPending}
+          onPress={takeOver.runAction}
+        />
+      )}
       {session.status === "scheduled" && (
         <>
-          <Button label={t("schedule.reschedule")} icon="calendar-edit-outline" variant="neutral" onPress={() => router.push(`/video/schedule?sessionId=${id}`)} />
-          <Button label={t("video.cancel")} variant="dangerTinted" isBusy={cancellation.isPending} onPress={cancellation.runAction} />
+          <Button
+            label={t("schedule.reschedule")}
+            icon="calendar-edit-outline"
+            variant="neutral"
+            onPress={() => router.push(`/video/schedule?sessionId=${id}`)}
+          />
+          <Button
+            label={t("video.cancel")}
+            variant="dangerTinted"
+            isBusy={cancellation.isPending}
+            onPress={cancellation.runAction}
+          />
         </>
       )}
     </View>
   );
 }
 
-export function RecordActions({ session, client }: { session: Session; client: Client }): ReactElement {
+export function RecordActions({
+  session,
+  client,
+}: {
+  session: Session;
+  client: Client;
+}): ReactElement {
   const { practice } = useMembership();
   const notes = useNotesText(session);
   const { shareText } = sharing;
-  const { runAction: exportRecord } = useAction((exportText: (text: string) => Promise<void>) => exportText(buildConsultRecord({ ...session, notes }, client, practice)));
+  const { runAction: exportRecord } = useAction((exportText: (text: string) => Promise<void>) =>
+    exportText(buildConsultRecord({ ...session, notes }, client, practice)),
+  );
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button label={t("record.copy")} icon="content-copy" variant="neutral" onPress={() => exportRecord(copyText)} />
-      {shareText && <Button label={t("record.share")} icon="share-variant-outline" variant="neutral" onPress={() => exportRecord(shareText)} />}
+      <Button
+        label={t("record.copy")}
+        icon="content-copy"
+        variant="neutral"
+        onPress={() => exportRecord(copyText)}
+      />
+      {shareText && (
+        <Button
+          label={t("record.share")}
+          icon="share-variant-outline"
+          variant="neutral"
+          onPress={() => exportRecord(shareText)}
+        />
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { getTimingBlocker } from "@longlead/shared/rules/sessionState";
 import type { Session } from "@longlead/shared/schemas/sessions";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -18,17 +18,35 @@ export function SessionCard({ session, title }: { session: Session; title: strin
   const { now, formatMoment } = useTimeFormat();
   const isOffline = useIsOffline();
   const isClosed = getTimingBlocker(session, now) === "session_closed";
-  const booking = [formatMoment(session.scheduledAt), describeDuration(session), session.hostName].join(", ");
+  const booking = [
+    formatMoment(session.scheduledAt),
+    describeDuration(session),
+    session.hostName,
+  ].join(", ");
 
   return (
     <Card className="flex-row flex-wrap items-center justify-end">
-      <Pressable role="button" onPress={() => router.push(`/video/${session.id}`)} className="shrink grow basis-48 active:opacity-70">
-        <Summary icon={isClosed ? "file-document-outline" : "video-outline"} title={title} detail={session.notes ? `${booking}. ${session.notes.replace(/\s+/g, " ")}` : booking} />
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/video/${session.id}`)}
+        className="shrink grow basis-48 active:opacity-70"
+      >
+        <Summary
+          icon={isClosed ? "file-document-outline" : "video-outline"}
+          title={title}
+          detail={session.notes ? `${booking}. ${session.notes.replace(/\s+/g, " ")}` : booking}
+          badge={<Tag {...describeStatus(session)} />}
+        />
       </Pressable>
-      <View className="flex-row items-center gap-2.5">
-        <Tag {...describeStatus(session)} />
-        {!isClosed && <Button label={t("video.join")} variant="accent" isDisabled={isOffline} onPress={() => router.push(`/consult/${session.id}`)} />}
-      </View>
+
+      {!isClosed && (
+        <Button
+          label={t("video.join")}
+          variant="accent"
+          isDisabled={isOffline}
+          onPress={() => router.push(`/consult/${session.id}`)}
+        />
+      )}
     </Card>
   );
 }

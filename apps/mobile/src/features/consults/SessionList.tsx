@@ -32,10 +32,19 @@ function SessionRow({ session }: { session: Session }): ReactElement {
   const { formatMoment } = useTimeFormat();
   const { selectedId } = useLocation();
   const openFromList = useOpenFromList();
-  const title = client ? t("video.petWithClient", { pet: session.petName, client: formatClientName(client) }) : session.petName;
+  const title = client
+    ? t("video.petWithClient", { pet: session.petName, client: formatClientName(client) })
+    : session.petName;
   return (
-    <CardButton isSelected={session.id === selectedId} onPress={() => openFromList(`/video/${session.id}`)}>
-      <Summary icon={SPECIES_ICONS[session.petSpecies]} title={title} detail={`${formatMoment(session.scheduledAt)}, ${session.hostName}`}>
+    <CardButton
+      isSelected={session.id === selectedId}
+      onPress={() => openFromList(`/video/${session.id}`)}
+    >
+      <Summary
+        icon={SPECIES_ICONS[session.petSpecies]}
+        title={title}
+        detail={`${formatMoment(session.scheduledAt)}, ${session.hostName}`}
+      >
         <View className="flex-row pt-1">
           <Tag {...describeStatus(session)} />
         </View>
@@ -61,15 +70,29 @@ export function SessionList(): ReactElement {
     const group = getGroup(session, endOfToday);
     return (
       <>
-        {(!previous || getGroup(previous, endOfToday) !== group) && <SectionHeading title={t(`video.groups.${group}`)} />}
+        {(!previous || getGroup(previous, endOfToday) !== group) && (
+          <SectionHeading title={t(`video.groups.${group}`)} />
+        )}
         <SessionRow session={session} />
       </>
     );
   }
 
   return (
-    <ListPane title={t("sections.video")} action={{ icon: "calendar-plus-outline", label: t("schedule.title"), href: "/video/schedule" }}>
-      <PagedList items={sessions} query={hasAllOpenSessions ? past.query : open.query} renderRow={renderRow} emptyState={<EmptyState icon="video-outline" text={t("video.empty")} />} />
+    <ListPane
+      title={t("sections.video")}
+      action={{
+        icon: "calendar-plus-outline",
+        label: t("schedule.title"),
+        href: "/video/schedule",
+      }}
+    >
+      <PagedList
+        items={sessions}
+        query={hasAllOpenSessions ? past.query : open.query}
+        renderRow={renderRow}
+        emptyState={<EmptyState icon="video-outline" text={t("video.empty")} />}
+      />
     </ListPane>
   );
 }

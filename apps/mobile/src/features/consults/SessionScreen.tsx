@@ -32,7 +32,8 @@ export function SessionScreen({ sessionId }: { sessionId: string }): ReactElemen
   const [client] = useRecord("clients", session?.clientId);
   const { formatMoment } = useTimeFormat();
   const isOffline = useIsOffline();
-  if (!session) return <LoadingScreen title={t("video.consult")} parentHref="/video" query={query} />;
+  if (!session)
+    return <LoadingScreen title={t("video.consult")} parentHref="/video" query={query} />;
 
   const isOpen = isSessionOpen(session);
   const hasEnded = session.status === "ended";
@@ -46,13 +47,27 @@ export function SessionScreen({ sessionId }: { sessionId: string }): ReactElemen
   return (
     <Screen
       header={
-        <ScreenHeader title={hasEnded ? t("video.summary") : t("video.consult")} parentHref="/video" isListDetail>
-          <IconButton icon="chat-outline" label={t("common.openThread")} onPress={() => router.push(threadHref)} />
+        <ScreenHeader
+          title={hasEnded ? t("video.summary") : t("video.consult")}
+          parentHref="/video"
+          isListDetail
+        >
+          <IconButton
+            icon="chat-outline"
+            label={t("common.openThread")}
+            onPress={() => router.push(threadHref)}
+          />
         </ScreenHeader>
       }
       footer={
         isOpen ? (
-          <Button label={t("video.join")} icon="video-outline" variant="accent" isDisabled={isOffline} onPress={() => router.push(`/consult/${sessionId}`)} />
+          <Button
+            label={t("video.join")}
+            icon="video-outline"
+            variant="accent"
+            isDisabled={isOffline}
+            onPress={() => router.push(`/consult/${sessionId}`)}
+          />
         ) : (
           <Button label={t("common.save")} onPress={saveAndReturn} />
         )
@@ -62,7 +77,11 @@ export function SessionScreen({ sessionId }: { sessionId: string }): ReactElemen
       {isOpen && <UnconfirmedPetNotice pet={client?.pets.find(({ id }) => id === session.petId)} />}
       <Card>
         <View className="flex-row flex-wrap items-center gap-2">
-          <Summary icon={SPECIES_ICONS[session.petSpecies]} title={session.petName} detail={client && formatClientName(client)} />
+          <Summary
+            icon={SPECIES_ICONS[session.petSpecies]}
+            title={session.petName}
+            detail={client && formatClientName(client)}
+          />
           <Tag {...describeStatus(session)} />
         </View>
         <View className="flex-row flex-wrap gap-3">

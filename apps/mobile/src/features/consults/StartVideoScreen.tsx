@@ -1,7 +1,7 @@
 import { sessionsApi } from "@longlead/shared/api/sessions";
 import { useQuery } from "@tanstack/react-query";
 import { Redirect, useIsFocused } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { LoadStatus } from "@/components/layout/LoadStatus";
 import { Screen } from "@/components/layout/Screen";
@@ -15,7 +15,15 @@ import { useMembership, useRecord, useWorkspace } from "@/services/workspace/hoo
 import { describeClientNotice } from "./clientNotice";
 
 /** Creates the session, and so notifies the client, only once the relationship is confirmed. */
-export function StartVideoScreen({ clientId, petId, sessionId }: { clientId: string; petId: string; sessionId: string }): ReactElement {
+export function StartVideoScreen({
+  clientId,
+  petId,
+  sessionId,
+}: {
+  clientId: string;
+  petId: string;
+  sessionId: string;
+}): ReactElement {
   const { api, cache } = useWorkspace();
   const { practice } = useMembership();
   const isFocused = useIsFocused();
@@ -29,7 +37,13 @@ export function StartVideoScreen({ clientId, petId, sessionId }: { clientId: str
     queryKey: ["startSession", sessionId],
     enabled: isFocused && Boolean(pet?.vcpr) && !needsInvite,
     async queryFn() {
-      cache.storeChanges({ sessions: [await api.sendRequest(sessionsApi.createSession, { body: { id: sessionId, clientId, petId, durationMin: 15 } })] });
+      cache.storeChanges({
+        sessions: [
+          await api.sendRequest(sessionsApi.createSession, {
+            body: { id: sessionId, clientId, petId, durationMin: 15 },
+          }),
+        ],
+      });
       return true;
     },
   });
@@ -41,11 +55,24 @@ export function StartVideoScreen({ clientId, petId, sessionId }: { clientId: str
     if (!pet.vcpr) return <RelationshipGate pet={pet} />;
     if (!needsInvite) return <LoadStatus query={creation} />;
     return (
-      <EmptyState icon="cellphone-link" title={t("clients.notLinked")} text={describeClientNotice(client, practice)}>
-        <Button label={t("video.inviteAndStart")} variant="accent" isDisabled={client.optOutKeyword !== null} onPress={() => setIsInviteApproved(true)} />
+      <EmptyState
+        icon="cellphone-link"
+        title={t("clients.notLinked")}
+        text={describeClientNotice(client, practice)}
+      >
+        <Button
+          label={t("video.inviteAndStart")}
+          variant="accent"
+          isDisabled={client.optOutKeyword !== null}
+          onPress={() => setIsInviteApproved(true)}
+        />
       </EmptyState>
     );
   }
 
-  return <Screen header={<ScreenHeader title={t("video.start")} parentHref={`/clients/${clientId}`} />}>{renderStep()}</Screen>;
+  return (
+    <Screen header={<ScreenHeader title={t("video.start")} parentHref={`/clients/${clientId}`} />}>
+      {renderStep()}
+    </Screen>
+  );
 }

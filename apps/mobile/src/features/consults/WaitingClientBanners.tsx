@@ -8,12 +8,24 @@ import { t } from "@/i18n";
 import { useRecords } from "@/services/workspace/hooks";
 
 function describeWaitingClient({ participants, petName }: Session): string {
-  return t("video.clientWaiting", { name: participants.find(({ type }) => type === "client")?.name, pet: petName });
+  return t("video.clientWaiting", {
+    name: participants.find(({ type }) => type === "client")?.name,
+    pet: petName,
+  });
 }
 
 export function WaitingClientBanners(): ReactElement[] {
   const pathname = usePathname();
   return Object.values(useRecords("sessions"))
     .filter((session) => isClientWaiting(session) && pathname !== `/consult/${session.id}`)
-    .map((session) => <Banner key={session.id} icon="video-outline" tone="good" text={describeWaitingClient(session)} actionLabel={t("video.goToConsult")} onPress={() => router.push(`/consult/${session.id}`)} />);
+    .map((session) => (
+      <Banner
+        key={session.id}
+        icon="video-outline"
+        tone="good"
+        text={describeWaitingClient(session)}
+        actionLabel={t("video.goToConsult")}
+        onPress={() => router.push(`/consult/${session.id}`)}
+      />
+    ));
 }

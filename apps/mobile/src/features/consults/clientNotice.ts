@@ -10,5 +10,8 @@ export function describeClientNotice(client: Client, practice: Practice): string
   const name = client.firstName;
   if (client.companionLinked) return t("schedule.noticeByApp", { name });
   if (client.optOutKeyword) return t("schedule.noticeImpossible", { name });
-  return t("schedule.noticeByText", { name, route: describeRoute(resolveMessageRoute(practice, client, "sms"), practice).label });
+  return t("schedule.noticeByText", {
+    name,
+    route: describeRoute(resolveMessageRoute(practice, client, "sms"), practice).label,
+  });
 }

@@ -21,7 +21,11 @@ export function buildConsultRecord(session: Session, client: Client, practice: P
     [t("record.started"), metAt && formatInstant(metAt)],
     [t("record.ended"), endedAt && formatInstant(endedAt)],
     [t("record.duration"), describeDuration(session)],
-    [t("record.relationship"), vcpr && `${t("relationship.confirmedBy", { name: vcpr.confirmedByName })}, ${formatInstant(vcpr.confirmedAt)}. ${vcpr.note}`.trim()],
+    [
+      t("record.relationship"),
+      vcpr &&
+        `${t("relationship.confirmedBy", { name: vcpr.confirmedByName })}, ${formatInstant(vcpr.confirmedAt)}. ${vcpr.note}`.trim(),
+    ],
   ];
   const lines = facts.filter(([, value]) => value).map(([label, value]) => `${label}: ${value}`);
   return [t("record.title"), ...lines, "", `${t("notes.title")}:`, session.notes].join("\n");

@@ -6,7 +6,13 @@ import type { TagProps } from "@/components/ui/Tag";
 import { t } from "@/i18n";
 import type { Tone } from "@/theme/theme";
 
-const STATUS_TONES: Record<SessionStatus, Tone> = { scheduled: "accent", live: "good", ended: "neutral", cancelled: "neutral", missed: "caution" };
+const STATUS_TONES: Record<SessionStatus, Tone> = {
+  scheduled: "accent",
+  live: "good",
+  ended: "neutral",
+  cancelled: "neutral",
+  missed: "caution",
+};
 
 export function describeStatus(session: Session): TagProps {
   if (isClientWaiting(session)) return { tone: "caution", label: t("video.status.waiting") };

@@ -4,20 +4,26 @@ import type { Session, SessionQuery } from "@longlead/shared/schemas/sessions";
 import { useCallback } from "react";
 
 import { useWorkspace } from "@/services/workspace/hooks";
-import { usePagedRecords, type PagedRecords } from "@/services/workspace/usePagedRecords";
+import { type PagedRecords, usePagedRecords } from "@/services/workspace/usePagedRecords";
 
 const getSortKey = (session: Session): string => session.scheduledAt;
 
-export function useSessions(scope: SessionQuery["scope"], clientId?: string): PagedRecords<Session> {
+export function useSessions(
+  scope: SessionQuery["scope"],
+  clientId?: string,
+): PagedRecords<Session> {
   const { api } = useWorkspace();
   const isMatch = useCallback(
-    (session: Session) => (scope === "all" || isSessionOpen(session) === (scope === "open")) && (!clientId || session.clientId === clientId),
+    (session: Session) =>
+      (scope === "all" || isSessionOpen(session) === (scope === "open")) &&
+      (!clientId || session.clientId === clientId),
     [scope, clientId],
   );
   return usePagedRecords({
     kind: "sessions",
     parameters: { scope, clientId },
-    fetchPage: (cursor, signal) => api.sendRequest(sessionsApi.listSessions, { query: { scope, clientId, cursor }, signal }),
+    fetchPage: (cursor, signal) =>
+      api.sendRequest(sessionsApi.listSessions, { query: { scope, clientId, cursor }, signal }),
     isMatch,
     getSortKey,
     isDescending: scope !== "open",

@@ -11,9 +11,23 @@ import { askToChoose, askToConfirm } from "@/stores/feedback";
 
 async function choosePet({ id, pets }: Client): Promise<Pet | undefined> {
   if (pets.length > 1) {
-    return askToChoose({ title: t("video.whichPet"), choices: pets.map((pet) => ({ value: pet, label: pet.name, icon: SPECIES_ICONS[pet.species] })) });
+    return askToChoose({
+      title: t("video.whichPet"),
+      choices: pets.map((pet) => ({
+        value: pet,
+        label: pet.name,
+        icon: SPECIES_ICONS[pet.species],
+      })),
+    });
   }
-  if (pets.length === 0 && (await askToConfirm({ title: t("video.start"), text: t("video.needsPet"), confirmLabel: t("clientForm.addPet") }))) {
+  if (
+    pets.length === 0 &&
+    (await askToConfirm({
+      title: t("video.start"),
+      text: t("video.needsPet"),
+      confirmLabel: t("clientForm.addPet"),
+    }))
+  ) {
     router.push(`/clients/${id}/edit`);
   }
   return pets[0];
@@ -25,7 +39,13 @@ export function useStartVideo(client: Client): () => void {
     const pet = await choosePet(client);
     if (!pet) return;
     // A second session for the same pet would put the two parties in different rooms.
-    const joinableSession = Object.values(cache.readRecords("sessions")).find((session) => session.petId === pet.id && !getTimingBlocker(session, Date.now()));
-    router.push(joinableSession ? `/consult/${joinableSession.id}` : `/video/start?clientId=${client.id}&petId=${pet.id}&sessionId=${createUuid()}`);
+    const joinableSession = Object.values(cache.readRecords("sessions")).find(
+      (session) => session.petId === pet.id && !getTimingBlocker(session, Date.now()),
+    );
+    router.push(
+      joinableSession
+        ? `/consult/${joinableSession.id}`
+        : `/video/start?clientId=${client.id}&petId=${pet.id}&sessionId=${createUuid()}`,
+    );
   }).runAction;
 }

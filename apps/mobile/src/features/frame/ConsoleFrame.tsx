@@ -30,11 +30,24 @@ export function ConsoleFrame(): ReactElement {
   const { section, selectedId } = useLocation();
   const isInConsult = usePathname().startsWith("/consult/");
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const List = hasListPane && section && section !== "settings" ? SECTION_LISTS[section].List : null;
+  const List =
+    hasListPane && section && section !== "settings" ? SECTION_LISTS[section].List : null;
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1, backgroundColor: isInConsult ? colors.stage : colors.card }}>
-      <View className="flex-1 flex-row" style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1, backgroundColor: isInConsult ? colors.stage : colors.card }}
+    >
+      <View
+        className="flex-1 flex-row"
+        style={{
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
+      >
         {hasRail && section && <SectionRail />}
         {List && (
           <View className="w-[390px] border-r border-hairline">
@@ -52,7 +65,17 @@ export function ConsoleFrame(): ReactElement {
           )}
           <WaitingClientBanners />
           <View role="main" className="flex-1">
-            <Stack screenLayout={renderScreenBoundary} screenOptions={({ route }) => ({ headerShown: false, animation: hasListPane || /^(\w+\/index|settings)$/.test(route.name) ? "none" : "default" })} />
+            <Stack
+              screenLayout={renderScreenBoundary}
+              screenOptions={({ route }) => ({
+                headerShown: false,
+                animation:
+                  hasListPane || /^(\w+\/index|settings)$/.test(route.name) ? "none" : "default",
+              })}
+            >
+              {/* The first screen is where a new sign-in or another practice starts. */}
+              <Stack.Screen name="inbox/index" />
+            </Stack>
           </View>
           {!hasRail && section && !selectedId && !isKeyboardVisible && <SectionBar />}
         </View>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 
 import { refreshAccount } from "@/features/sign-in/accountActions";
 import { PracticeSelectScreen } from "@/features/sign-in/PracticeSelectScreen";

@@ -27,7 +27,12 @@ export function ListPane({ title, action, controls, children }: ListPaneProps): 
             {title}
           </Text>
           {!hasRail && <StatusPill />}
-          <IconButton icon={action.icon} label={action.label} variant="primary" onPress={() => openFromList(action.href)} />
+          <IconButton
+            icon={action.icon}
+            label={action.label}
+            variant="primary"
+            onPress={() => openFromList(action.href)}
+          />
         </View>
         <OfflineNotice />
         {controls}

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { useUnreadCount } from "@/features/inbox/queries";
 import { StatusPill } from "@/features/outbox/StatusPill";
 import { t } from "@/i18n";
-import { openSection, SECTION_NAMES, useLocation, type SectionName } from "@/services/navigation";
+import { openSection, SECTION_NAMES, type SectionName, useLocation } from "@/services/navigation";
 import { useMembership } from "@/services/workspace/hooks";
 
 const SECTION_ICONS: Record<SectionName, IconName> = {
@@ -27,12 +27,30 @@ function SectionTabs({ className }: { className: string }): ReactElement {
       {SECTION_NAMES.map((section) => {
         const isActive = section === activeSection;
         return (
-          <Pressable key={section} role="tab" aria-selected={isActive} onPress={() => openSection(section)} className="grow items-center gap-0.5 py-2 active:opacity-70">
-            <View className={`h-9 w-14 items-center justify-center rounded-field ${isActive ? "bg-accentTint" : "bg-card"}`}>
-              <Icon name={SECTION_ICONS[section]} size={24} color={isActive ? "accentInk" : "quiet"} />
-              {section === "inbox" && hasUnread && !isActive && <View className="absolute right-3 top-1 h-2.5 w-2.5 rounded-full bg-accent" />}
+          <Pressable
+            key={section}
+            role="tab"
+            aria-selected={isActive}
+            onPress={() => openSection(section)}
+            className="grow items-center gap-0.5 py-2 active:opacity-70"
+          >
+            <View
+              className={`h-9 w-14 items-center justify-center rounded-field ${isActive ? "bg-accentTint" : "bg-card"}`}
+            >
+              <Icon
+                name={SECTION_ICONS[section]}
+                size={24}
+                color={isActive ? "accentInk" : "quiet"}
+              />
+              {section === "inbox" && hasUnread && !isActive && (
+                <View className="absolute right-3 top-1 h-2.5 w-2.5 rounded-full bg-accent" />
+              )}
             </View>
-            <Text variant="label" color={isActive ? "heading" : "quiet"} maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="label"
+              color={isActive ? "heading" : "quiet"}
+              maxFontSizeMultiplier={1.2}
+            >
               {t(`sections.${section}`)}
             </Text>
           </Pressable>
@@ -48,16 +66,29 @@ export function SectionBar(): ReactElement {
 
 export function SectionRail(): ReactElement {
   const { member, practice } = useMembership();
+  const initials = formatInitials(member.displayName);
   return (
     <View role="navigation" className="w-[92px] border-r border-hairline bg-card">
-      <ScrollView contentContainerClassName="grow items-center gap-4 px-1 py-5" showsVerticalScrollIndicator={false}>
+      <ScrollView
+        contentContainerClassName="grow items-center gap-4 px-1 py-5"
+        showsVerticalScrollIndicator={false}
+      >
         <BrandMark size={46} />
         <SectionTabs className="self-stretch" />
         <View className="grow" />
         <StatusPill />
-        <Pressable role="button" aria-label={t("settings.signedInAs", { member: member.displayName, practice: practice.name })} onPress={() => openSection("settings")} className="h-[46px] w-[46px] items-center justify-center rounded-field bg-accentTint active:opacity-70">
+        <Pressable
+          role="button"
+          aria-label={t("settings.signedInAs", {
+            initials,
+            member: member.displayName,
+            practice: practice.name,
+          })}
+          onPress={() => openSection("settings")}
+          className="h-[46px] w-[46px] items-center justify-center rounded-field bg-accentTint active:opacity-70"
+        >
           <Text variant="row" color="accentInk" maxFontSizeMultiplier={1.2}>
-            {formatInitials(member.displayName)}
+            {initials}
           </Text>
         </Pressable>
       </ScrollView>

@@ -1,7 +1,7 @@
 import { practicesApi } from "@longlead/shared/api/practices";
 import type { Practice } from "@longlead/shared/schemas/practices";
 import { QueryClientProvider, useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from "react";
 import { Portal } from "react-native-paper";
 
 import { handleAccessLoss } from "@/features/sign-in/accountActions";
@@ -11,9 +11,20 @@ import { WorkspaceContext } from "@/services/workspace/hooks";
 import { queryKeys } from "@/services/workspace/recordCache";
 import type { SignedInAccount } from "@/stores/account";
 
-export function WorkspaceProvider({ account, practice, children }: PropsWithChildren<{ account: SignedInAccount; practice: Practice }>): ReactElement | null {
+export function WorkspaceProvider({
+  account,
+  practice,
+  children,
+}: PropsWithChildren<{ account: SignedInAccount; practice: Practice }>): ReactElement | null {
   const { serverUrl } = useServices();
-  const [workspace] = useState(() => createWorkspace({ ...account, serverUrl, practice, onAccessLost: (error) => handleAccessLoss(error, practice.id) }));
+  const [workspace] = useState(() =>
+    createWorkspace({
+      ...account,
+      serverUrl,
+      practice,
+      onAccessLost: (error) => handleAccessLoss(error, practice.id),
+    }),
+  );
   const [isOpen, setIsOpen] = useState(false);
 
   useEffect(() => {
@@ -22,7 +33,12 @@ export function WorkspaceProvider({ account, practice, children }: PropsWithChil
   }, [workspace]);
 
   const { data: membership = workspace.initialMembership } = useQuery(
-    { queryKey: queryKeys.membership, queryFn: () => workspace.api.sendRequest(practicesApi.getMembership, {}), enabled: isOpen, structuralSharing: true },
+    {
+      queryKey: queryKeys.membership,
+      queryFn: () => workspace.api.sendRequest(practicesApi.getMembership, {}),
+      enabled: isOpen,
+      structuralSharing: true,
+    },
     workspace.queryClient,
   );
   const context = useMemo(() => ({ workspace, membership }), [workspace, membership]);

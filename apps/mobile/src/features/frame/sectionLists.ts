@@ -1,4 +1,4 @@
-import { memo, type ComponentType } from "react";
+import { type ComponentType, memo } from "react";
 
 import type { IconName } from "@/components/ui/Icon";
 import { CallList } from "@/features/calls/CallList";
@@ -9,7 +9,10 @@ import type { SectionName } from "@/services/navigation";
 
 export type ListSection = Exclude<SectionName, "settings">;
 
-export const SECTION_LISTS: Record<ListSection, { List: ComponentType; placeholderIcon: IconName }> = {
+export const SECTION_LISTS: Record<
+  ListSection,
+  { List: ComponentType; placeholderIcon: IconName }
+> = {
   inbox: { List: memo(InboxList), placeholderIcon: "message-text-outline" },
   clients: { List: memo(ClientList), placeholderIcon: "account-outline" },
   video: { List: memo(SessionList), placeholderIcon: "video-outline" },

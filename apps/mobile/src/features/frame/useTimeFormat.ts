@@ -16,6 +16,12 @@ export function useTimeFormat(): TimeFormat {
   const { timezone } = useMembership().practice;
   const now = useNow();
   const date = new Date(now);
-  const zoneSuffix = tzOffset(timezone, date) === -date.getTimezoneOffset() ? "" : ` (${formatZoneName(timezone)})`;
-  return { now, timezone, zoneSuffix, formatMoment: (instant) => formatDayAndTime(instant, timezone, now) + zoneSuffix };
+  const zoneSuffix =
+    tzOffset(timezone, date) === -date.getTimezoneOffset() ? "" : ` (${formatZoneName(timezone)})`;
+  return {
+    now,
+    timezone,
+    zoneSuffix,
+    formatMoment: (instant) => formatDayAndTime(instant, timezone, now) + zoneSuffix,
+  };
 }

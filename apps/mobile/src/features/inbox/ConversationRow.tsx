@@ -19,12 +19,17 @@ import { useMembership, useRecord, useWorkspace } from "@/services/workspace/hoo
 
 function describeContent({ kind, text, durationSec }: Preview): string {
   if (kind === "text") return text?.replace(/\s+/g, " ") ?? t("thread.emptyMessage");
-  return [t(`inbox.preview.${kind}`), durationSec ? formatTimer(durationSec) : text].filter(Boolean).join(", ");
+  return [t(`inbox.preview.${kind}`), durationSec ? formatTimer(durationSec) : text]
+    .filter(Boolean)
+    .join(", ");
 }
 
 function describePreview(preview: Preview | null, { member, colleagues }: Membership): string {
   if (!preview) return "";
-  const authorName = preview.memberId === member.id ? t("common.you") : colleagues.find(({ id }) => id === preview.memberId)?.displayName;
+  const authorName =
+    preview.memberId === member.id
+      ? t("common.you")
+      : colleagues.find(({ id }) => id === preview.memberId)?.displayName;
   return authorName ? `${authorName}: ${describeContent(preview)}` : describeContent(preview);
 }
 
@@ -34,14 +39,20 @@ interface ConversationRowProps {
   onOpen: (href: Href) => void;
 }
 
-export const ConversationRow = memo(function ConversationRow({ conversation, isSelected, onOpen }: ConversationRowProps): ReactElement {
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  isSelected,
+  onOpen,
+}: ConversationRowProps): ReactElement {
   const { id, clientId, unreadCount, needsReply, lastMessageAt } = conversation;
   const membership = useMembership();
   const { outbox } = useWorkspace();
   const { now, timezone } = useTimeFormat();
   const [client] = useRecord("clients", clientId);
   const typingLabel = useTypingLabel(id);
-  const hasStuckEntry = useStore(outbox.store, ({ entries }) => entries.some((entry) => entry.conversationId === id && entry.state !== "queued"));
+  const hasStuckEntry = useStore(outbox.store, ({ entries }) =>
+    entries.some((entry) => entry.conversationId === id && entry.state !== "queued"),
+  );
   const hasFailure = conversation.hasFailedMessage || hasStuckEntry;
   const summary = client && describeClient(client, membership.practice.country);
 
@@ -53,17 +64,28 @@ export const ConversationRow = memo(function ConversationRow({ conversation, isS
           <Text variant="row" numberOfLines={1} className="shrink">
             {client ? formatClientName(client) : t("clients.fallbackName")}
           </Text>
-          <Text variant="meta" numberOfLines={1} className="min-w-8 flex-1">
+          <Text variant="meta" numberOfLines={1} className="flex-1">
             {summary?.detail}
           </Text>
-          <Text variant="meta">{lastMessageAt && formatRecency(lastMessageAt, timezone, now)}</Text>
+          <Text variant="meta" className="shrink-0">
+            {lastMessageAt && formatRecency(lastMessageAt, timezone, now)}
+          </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text variant={unreadCount > 0 ? "label" : "meta"} color={unreadCount > 0 ? "ink" : "quiet"} numberOfLines={1} className="flex-1">
+          <Text
+            variant={unreadCount > 0 ? "label" : "meta"}
+            color={unreadCount > 0 ? "ink" : "quiet"}
+            numberOfLines={1}
+            className="flex-1"
+          >
             {typingLabel ?? describePreview(conversation.preview, membership)}
           </Text>
           {unreadCount > 0 && (
-            <View role="img" aria-label={t("inbox.unreadCount", { total: unreadCount })} className="min-w-[22px] items-center rounded-full bg-accent px-1.5 py-[3px]">
+            <View
+              role="img"
+              aria-label={t("inbox.unreadCount", { total: unreadCount })}
+              className="min-w-[22px] items-center rounded-full bg-accent px-1.5 py-[3px]"
+            >
               <Text variant="pill" color="onPrimary">
                 {unreadCount}
               </Text>
@@ -73,7 +95,9 @@ export const ConversationRow = memo(function ConversationRow({ conversation, isS
         {(needsReply || hasFailure) && (
           <View className="flex-row flex-wrap gap-1.5 pt-0.5">
             {needsReply && <Tag tone="caution" label={t("inbox.filters.needs_reply")} />}
-            {hasFailure && <Tag tone="danger" icon="alert-circle-outline" label={t("inbox.failedMessage")} />}
+            {hasFailure && (
+              <Tag tone="danger" icon="alert-circle-outline" label={t("inbox.failedMessage")} />
+            )}
           </View>
         )}
       </View>

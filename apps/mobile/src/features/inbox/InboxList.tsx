@@ -1,5 +1,5 @@
-import { inboxFilterSchema, type InboxFilter } from "@longlead/shared/schemas/conversations";
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { type InboxFilter, inboxFilterSchema } from "@longlead/shared/schemas/conversations";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { ScrollView } from "react-native";
 
 import { ChoiceGroup } from "@/components/forms/ChoiceGroup";
@@ -24,7 +24,10 @@ export function InboxList(): ReactElement {
 
   const filterChoices = inboxFilterSchema.options.map((value) => ({
     value,
-    label: value === "unread" && unreadCount > 0 ? t("inbox.unreadFilter", { total: unreadCount }) : t(`inbox.filters.${value}`),
+    label:
+      value === "unread" && unreadCount > 0
+        ? t("inbox.unreadFilter", { total: unreadCount })
+        : t(`inbox.filters.${value}`),
   }));
 
   return (
@@ -34,8 +37,19 @@ export function InboxList(): ReactElement {
       controls={
         <>
           <SearchField value={searchText} onChange={setSearchText} />
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4" contentContainerClassName="px-4" keyboardShouldPersistTaps="handled">
-            <ChoiceGroup label={t("common.filter")} choices={filterChoices} value={filter} onChange={setFilter} />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            className="-mx-4"
+            contentContainerClassName="px-4"
+            keyboardShouldPersistTaps="handled"
+          >
+            <ChoiceGroup
+              label={t("common.filter")}
+              choices={filterChoices}
+              value={filter}
+              onChange={setFilter}
+            />
           </ScrollView>
           <TakeCallsPrompt />
         </>
@@ -44,8 +58,20 @@ export function InboxList(): ReactElement {
       <PagedList
         key={filter}
         {...conversations}
-        emptyState={searchText ? <EmptyState icon="magnify" text={t("inbox.noMatches")} /> : <EmptyState icon="inbox-outline" text={t(`inbox.empty.${filter}`)} />}
-        renderRow={(conversation) => <ConversationRow conversation={conversation} isSelected={conversation.id === selectedId} onOpen={openFromList} />}
+        emptyState={
+          searchText ? (
+            <EmptyState icon="magnify" text={t("inbox.noMatches")} />
+          ) : (
+            <EmptyState icon="inbox-outline" text={t(`inbox.empty.${filter}`)} />
+          )
+        }
+        renderRow={(conversation) => (
+          <ConversationRow
+            conversation={conversation}
+            isSelected={conversation.id === selectedId}
+            onOpen={openFromList}
+          />
+        )}
       />
     </ListPane>
   );

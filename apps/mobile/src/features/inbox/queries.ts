@@ -6,15 +6,19 @@ import { useMemo } from "react";
 
 import { useTimeFormat } from "@/features/frame/useTimeFormat";
 import { useRecords, useWorkspace } from "@/services/workspace/hooks";
-import { usePagedRecords, type PagedRecords } from "@/services/workspace/usePagedRecords";
+import { type PagedRecords, usePagedRecords } from "@/services/workspace/usePagedRecords";
 
 const getSortKey = (conversation: Conversation): string => conversation.lastMessageAt ?? "";
 
 export function useUnreadCount(): number {
-  return Object.values(useRecords("conversations")).filter(({ unreadCount }) => unreadCount > 0).length;
+  return Object.values(useRecords("conversations")).filter(({ unreadCount }) => unreadCount > 0)
+    .length;
 }
 
-export function useConversations(filter: InboxFilter, searchText: string): PagedRecords<Conversation> {
+export function useConversations(
+  filter: InboxFilter,
+  searchText: string,
+): PagedRecords<Conversation> {
   const { api, cache } = useWorkspace();
   const clients = useRecords("clients");
   const sessions = useRecords("sessions");
@@ -24,7 +28,10 @@ export function useConversations(filter: InboxFilter, searchText: string): Paged
 
   const isMatch = useMemo(() => {
     const terms = parseSearchTerms(searchText);
-    const sessionsToday = Object.values(sessions).filter(({ scheduledAt, status }) => scheduledAt >= dayStart && scheduledAt < dayEnd && status !== "cancelled");
+    const sessionsToday = Object.values(sessions).filter(
+      ({ scheduledAt, status }) =>
+        scheduledAt >= dayStart && scheduledAt < dayEnd && status !== "cancelled",
+    );
     const filters: Record<InboxFilter, (conversation: Conversation) => boolean> = {
       all: () => true,
       archived: () => true,
@@ -33,7 +40,12 @@ export function useConversations(filter: InboxFilter, searchText: string): Paged
       video_today: ({ id }) => sessionsToday.some(({ conversationId }) => conversationId === id),
     };
     return (conversation: Conversation): boolean => {
-      if (!conversation.lastMessageAt || conversation.archived !== (filter === "archived") || !filters[filter](conversation)) return false;
+      if (
+        !conversation.lastMessageAt ||
+        conversation.archived !== (filter === "archived") ||
+        !filters[filter](conversation)
+      )
+        return false;
       const client = clients[conversation.clientId];
       return client ? matchesSearchTerms(client, terms) : terms.length === 0;
     };
@@ -43,7 +55,10 @@ export function useConversations(filter: InboxFilter, searchText: string): Paged
     kind: "conversations",
     parameters: { filter, searchText, dayStart },
     async fetchPage(cursor, signal) {
-      const page = await api.sendRequest(conversationsApi.listConversations, { query: { filter, q: searchText, cursor }, signal });
+      const page = await api.sendRequest(conversationsApi.listConversations, {
+        query: { filter, q: searchText, cursor },
+        signal,
+      });
       cache.storeChanges({ sessions: page.sessions });
       return page;
     },

@@ -1,7 +1,7 @@
 import { formatTimer } from "@longlead/shared/format/time";
 import { useIsFocused } from "expo-router";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { useEffect, type ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
@@ -10,7 +10,7 @@ import { t } from "@/i18n";
 import { useAction } from "@/services/useAction";
 import { claimPlayback, releasePlayback, usePlaybackStore } from "@/stores/playback";
 
-import { loadMediaUri, useMediaUri, type MediaSource } from "./useMediaUri";
+import { loadMediaUri, type MediaSource, useMediaUri } from "./useMediaUri";
 
 function ActiveClip({ uri }: { uri: string }): ReactElement {
   const player = useVideoPlayer(uri);
@@ -18,14 +18,23 @@ function ActiveClip({ uri }: { uri: string }): ReactElement {
     player.play();
     return () => releasePlayback(uri);
   }, [player, uri]);
-  return <VideoView player={player} playsInline accessibilityLabel={t("media.video")} style={{ width: "100%", height: "100%" }} />;
+  return (
+    <VideoView
+      player={player}
+      playsInline
+      accessibilityLabel={t("media.video")}
+      style={{ width: "100%", height: "100%" }}
+    />
+  );
 }
 
 /** A native player exists only for the clip that is being watched. */
 export function ClipPlayer({ source }: { source: MediaSource }): ReactElement {
   const query = useMediaUri(source, false);
   const isFocused = useIsFocused();
-  const activeUri = usePlaybackStore((state) => (state.activeUri === query.data ? state.activeUri : null));
+  const activeUri = usePlaybackStore((state) =>
+    state.activeUri === query.data ? state.activeUri : null,
+  );
   const { runAction } = useAction(async () => claimPlayback(await loadMediaUri(query)));
 
   return (
@@ -35,9 +44,17 @@ export function ClipPlayer({ source }: { source: MediaSource }): ReactElement {
           <ActiveClip uri={activeUri} />
         </View>
       ) : (
-        <Pressable role="button" aria-label={t("media.playVideo")} onPress={runAction} className="flex-1 items-center justify-center gap-1 active:opacity-70">
+        <Pressable
+          role="button"
+          aria-label={t("media.playVideo")}
+          onPress={runAction}
+          className="flex-1 items-center justify-center gap-1 active:opacity-70"
+        >
           <Icon name="play-circle-outline" size={48} color="onPrimary" />
-          <Text variant="label" color="onPrimary">{`${t("media.video")}, ${formatTimer(source.durationSec ?? 0)}`}</Text>
+          <Text
+            variant="label"
+            color="onPrimary"
+          >{`${t("media.video")}, ${formatTimer(source.durationSec ?? 0)}`}</Text>
         </Pressable>
       )}
     </View>

@@ -10,15 +10,29 @@ import { useAction } from "@/services/useAction";
 
 import { ClipPlayer } from "./ClipPlayer";
 import { PhotoThumbnail } from "./PhotoThumbnail";
-import { loadMediaUri, useMediaUri, type MediaSource } from "./useMediaUri";
+import { loadMediaUri, type MediaSource, useMediaUri } from "./useMediaUri";
 import { VoicePlayer } from "./VoicePlayer";
 
-function FileButton({ source, extension }: { source: MediaSource; extension: string }): ReactElement {
+function FileButton({
+  source,
+  extension,
+}: {
+  source: MediaSource;
+  extension: string;
+}): ReactElement {
   const query = useMediaUri(source, false);
-  const { runAction, isPending } = useAction(async () => sharing.shareFile(await loadMediaUri(query), `attachment.${extension}`));
+  const { runAction, isPending } = useAction(async () =>
+    sharing.shareFile(await loadMediaUri(query), `attachment.${extension}`),
+  );
   return (
     <View className="p-1">
-      <Button label={t("media.saveFile", { extension: extension.toUpperCase() })} icon="download-outline" variant="plain" isBusy={isPending} onPress={runAction} />
+      <Button
+        label={t("media.saveFile", { extension: extension.toUpperCase() })}
+        icon="download-outline"
+        variant="plain"
+        isBusy={isPending}
+        onPress={runAction}
+      />
     </View>
   );
 }
@@ -32,13 +46,18 @@ function PlayableMedia({ source }: { source: MediaSource }): ReactElement {
       </View>
     );
   }
-  return source.mediaType === "audio" ? <VoicePlayer source={source} /> : <ClipPlayer source={source} />;
+  return source.mediaType === "audio" ? (
+    <VoicePlayer source={source} />
+  ) : (
+    <ClipPlayer source={source} />
+  );
 }
 
 /** Lists recycle rows, so each part is keyed by its source to reset its state. */
 export function MediaView({ source }: { source: MediaSource }): ReactElement {
   const key = "fileName" in source ? source.fileName : source.mediaUrl;
   if (source.mediaType === "image") return <PhotoThumbnail key={key} source={source} width={236} />;
-  if (source.mediaType === "file") return <FileButton key={key} source={source} extension={source.mediaExtension ?? ""} />;
+  if (source.mediaType === "file")
+    return <FileButton key={key} source={source} extension={source.mediaExtension ?? ""} />;
   return <PlayableMedia key={key} source={source} />;
 }

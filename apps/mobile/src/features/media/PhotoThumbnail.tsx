@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
@@ -8,13 +8,19 @@ import { t } from "@/i18n";
 import { useAction } from "@/services/useAction";
 
 import { PhotoViewer } from "./PhotoViewer";
-import { loadMediaUri, useMediaUri, type MediaSource } from "./useMediaUri";
+import { loadMediaUri, type MediaSource, useMediaUri } from "./useMediaUri";
 
 const MIN_ASPECT_RATIO = 0.75;
 const MAX_ASPECT_RATIO = 1.8;
 
 /** The size is fixed before the picture loads, so the timeline does not jump. */
-export function PhotoThumbnail({ source, width }: { source: MediaSource; width: number }): ReactElement {
+export function PhotoThumbnail({
+  source,
+  width,
+}: {
+  source: MediaSource;
+  width: number;
+}): ReactElement {
   const query = useMediaUri(source, true);
   const [viewedUri, setViewedUri] = useState<string | null>(null);
   const { runAction: openViewer } = useAction(async () => setViewedUri(await loadMediaUri(query)));
@@ -27,10 +33,20 @@ export function PhotoThumbnail({ source, width }: { source: MediaSource; width: 
         aria-label={t("media.viewPhoto")}
         onPress={openViewer}
         className="items-center justify-center bg-hairline active:opacity-70"
-        style={{ minWidth: width, height: width / Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, aspectRatio)) }}
+        style={{
+          minWidth: width,
+          height: width / Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, aspectRatio)),
+        }}
       >
         {/* The file store is the only disk cache, so that signing out removes every copy. */}
-        {query.data !== undefined && <Image source={query.data} accessibilityLabel={t("media.image")} cachePolicy="memory" style={StyleSheet.absoluteFill} />}
+        {query.data !== undefined && (
+          <Image
+            source={query.data}
+            accessibilityLabel={t("media.image")}
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {query.isPending && <Spinner />}
         {query.isError && <Icon name="image-refresh-outline" size={32} />}
       </Pressable>

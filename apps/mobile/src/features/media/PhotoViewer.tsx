@@ -3,7 +3,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Modal } from "react-native-paper";
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { t } from "@/i18n";
@@ -33,7 +38,13 @@ export function PhotoViewer({ uri, onClose }: { uri: string; onClose: () => void
       .numberOfTaps(2)
       .onEnd(() => animateScale(scale.get() > 1 ? 1 : ZOOM_STEP)),
   );
-  const zoomStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }, { scale: scale.get() }] }));
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offset.get().x },
+      { translateY: offset.get().y },
+      { scale: scale.get() },
+    ],
+  }));
 
   return (
     <Overlay label={t("media.image")} onClose={onClose}>
@@ -41,15 +52,39 @@ export function PhotoViewer({ uri, onClose }: { uri: string; onClose: () => void
         <View className="flex-1 overflow-hidden bg-stage">
           <GestureDetector gesture={gesture}>
             <View collapsable={false} style={StyleSheet.absoluteFill}>
-              <Animated.View style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, zoomStyle]}>
-                <Image source={uri} accessibilityLabel={t("media.image")} cachePolicy="memory" contentFit="contain" allowDownscaling={false} style={StyleSheet.absoluteFill} />
+              <Animated.View
+                style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, zoomStyle]}
+              >
+                <Image
+                  source={uri}
+                  accessibilityLabel={t("media.image")}
+                  cachePolicy="memory"
+                  contentFit="contain"
+                  allowDownscaling={false}
+                  style={StyleSheet.absoluteFill}
+                />
               </Animated.View>
             </View>
           </GestureDetector>
           <View className="absolute right-4 top-4 flex-row gap-2">
-            <IconButton icon="magnify-minus-outline" variant="neutral" label={t("media.zoomOut")} onPress={() => animateScale(scale.get() / ZOOM_STEP)} />
-            <IconButton icon="magnify-plus-outline" variant="neutral" label={t("media.zoomIn")} onPress={() => animateScale(scale.get() * ZOOM_STEP)} />
-            <IconButton icon="close" variant="neutral" label={t("common.close")} onPress={onClose} />
+            <IconButton
+              icon="magnify-minus-outline"
+              variant="neutral"
+              label={t("media.zoomOut")}
+              onPress={() => animateScale(scale.get() / ZOOM_STEP)}
+            />
+            <IconButton
+              icon="magnify-plus-outline"
+              variant="neutral"
+              label={t("media.zoomIn")}
+              onPress={() => animateScale(scale.get() * ZOOM_STEP)}
+            />
+            <IconButton
+              icon="close"
+              variant="neutral"
+              label={t("common.close")}
+              onPress={onClose}
+            />
           </View>
         </View>
       </Modal>

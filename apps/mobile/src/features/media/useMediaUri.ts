@@ -8,10 +8,22 @@ import type { Workspace } from "@/services/workspace/types";
 /** Media on the server, or an attachment that is still on the device. */
 export type MediaSource = MediaFields | Attachment;
 
-export async function downloadMedia({ api, files }: Workspace, media: MediaFields, variant: "full" | "mms"): Promise<{ uri: string; fileName: string; contentType: string }> {
+export async function downloadMedia(
+  { api, files }: Workspace,
+  media: MediaFields,
+  variant: "full" | "mms",
+): Promise<{ uri: string; fileName: string; contentType: string }> {
   // iOS picks a decoder by the file's extension.
-  const file = { fileName: `${media.mediaUrl?.split("/").at(-1)}-${variant}.${media.mediaExtension}`, contentType: media.mediaContentType ?? "" };
-  return { ...file, uri: await files.cacheDownload(file, () => api.downloadMedia(`${media.mediaUrl}?variant=${variant}`)) };
+  const file = {
+    fileName: `${media.mediaUrl?.split("/").at(-1)}-${variant}.${media.mediaExtension}`,
+    contentType: media.mediaContentType ?? "",
+  };
+  return {
+    ...file,
+    uri: await files.cacheDownload(file, () =>
+      api.downloadMedia(`${media.mediaUrl}?variant=${variant}`),
+    ),
+  };
 }
 
 /** With `isEager` false, nothing is loaded until `refetch` is called. */
@@ -19,7 +31,10 @@ export function useMediaUri(source: MediaSource, isEager: boolean): UseQueryResu
   const workspace = useWorkspace();
   return useQuery({
     queryKey: ["media", "fileName" in source ? source.fileName : source.mediaUrl],
-    queryFn: async () => ("fileName" in source ? workspace.files.getFileUri(source.fileName) : (await downloadMedia(workspace, source, "full")).uri),
+    queryFn: async () =>
+      "fileName" in source
+        ? workspace.files.getFileUri(source.fileName)
+        : (await downloadMedia(workspace, source, "full")).uri,
     // The file may already be on the device.
     networkMode: "always",
     retry: false,

@@ -2,7 +2,7 @@ import { authApi } from "@longlead/shared/api/auth";
 import { listStaffAlerts, type StaffAlert } from "@longlead/shared/rules/alerts";
 import type { ChangeSet } from "@longlead/shared/schemas/changes";
 import { useQuery } from "@tanstack/react-query";
-import { router, usePathname, type Href } from "expo-router";
+import { type Href, router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import { notifier } from "@/platform/notifier";
@@ -46,16 +46,20 @@ export function AlertNotifications(): null {
     if (handledIdsRef.current.has(alert.recordId)) return;
     handledIdsRef.current.add(alert.recordId);
     const notification = buildNotification(alert, cache, country);
-    const isOnScreen = isAppActive() && [notification.path, `/inbox/${alert.conversationId}`].includes(pathname);
+    const isOnScreen =
+      isAppActive() && [notification.path, `/inbox/${alert.conversationId}`].includes(pathname);
     if (isOnScreen || useDeviceState.getState().mutedAlertKinds.includes(alert.kind)) return;
     notifier
       .getPermission()
-      .then((permission) => (permission === "granted" ? notifier.showNotification(notification) : undefined))
+      .then((permission) =>
+        permission === "granted" ? notifier.showNotification(notification) : undefined,
+      )
       .catch(reportError);
   });
 
   useEffect(() => {
-    const handleChanges = (changes: ChangeSet): void => listStaffAlerts(changes).forEach((alert) => handleAlert(alert));
+    const handleChanges = (changes: ChangeSet): void =>
+      listStaffAlerts(changes).forEach((alert) => handleAlert(alert));
     const removers = [
       connection.addListener("message:new", (message) => handleChanges({ messages: [message] })),
       connection.addListener("call:update", (call) => handleChanges({ calls: [call] })),

@@ -11,8 +11,14 @@ function getTargetPath({ kind, recordId, conversationId }: StaffAlert): string {
 }
 
 /** Notifications appear on lock screens, so they name the client but never quote a message. */
-export function buildNotification(alert: StaffAlert, cache: RecordCache, country: string): LocalNotification {
-  const client = Object.values(cache.readRecords("clients")).find(({ conversationId }) => conversationId === alert.conversationId);
+export function buildNotification(
+  alert: StaffAlert,
+  cache: RecordCache,
+  country: string,
+): LocalNotification {
+  const client = Object.values(cache.readRecords("clients")).find(
+    ({ conversationId }) => conversationId === alert.conversationId,
+  );
   const summary = client && describeClient(client, country);
   return {
     id: alert.recordId,

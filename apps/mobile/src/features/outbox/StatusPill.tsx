@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 
 import { TagButton, type TagProps } from "@/components/ui/Tag";
@@ -19,7 +19,9 @@ const STATUS_STYLES = {
 function usePillStatus(): keyof typeof STATUS_STYLES {
   const { connection, outbox } = useWorkspace();
   const { status } = useStore(connection.store);
-  const needsAttention = useStore(outbox.store, ({ entries }) => entries.some(({ state }) => state !== "queued"));
+  const needsAttention = useStore(outbox.store, ({ entries }) =>
+    entries.some(({ state }) => state !== "queued"),
+  );
   const isSending = useIsSlow(useStore(outbox.store, ({ entries }) => entries.length > 0));
   if (needsAttention) return "attention";
   return status === "online" && isSending ? "sending" : status;
@@ -31,7 +33,12 @@ export function StatusPill(): ReactElement {
   const label = t(`outbox.status.${status}`);
   return (
     <>
-      <TagButton {...STATUS_STYLES[status]} label={label} accessibleName={t("outbox.openList", { status: label })} onPress={() => setIsListOpen(true)} />
+      <TagButton
+        {...STATUS_STYLES[status]}
+        label={label}
+        accessibleName={t("outbox.openList", { status: label })}
+        onPress={() => setIsListOpen(true)}
+      />
       {isListOpen && <UnsentDialog onClose={() => setIsListOpen(false)} />}
     </>
   );

@@ -13,7 +13,11 @@ import { UnsentEntry } from "./UnsentEntry";
 export function UnsentDialog({ onClose }: { onClose: () => void }): ReactElement {
   const entries = useStore(useWorkspace().outbox.store, (state) => state.entries);
   return (
-    <Dialog title={t("outbox.title")} onClose={onClose} actions={<Button label={t("common.close")} variant="neutral" onPress={onClose} />}>
+    <Dialog
+      title={t("outbox.title")}
+      onClose={onClose}
+      actions={<Button label={t("common.close")} variant="neutral" onPress={onClose} />}
+    >
       <OfflineNotice />
       {entries.length === 0 && <EmptyState icon="check" tone="good" text={t("outbox.empty")} />}
       {entries.map((entry) => (

@@ -3,7 +3,7 @@ import type { OutboxEntry } from "@longlead/shared/outbox/entry";
 import { isEditable } from "@longlead/shared/outbox/outbox";
 import { resolveMessageRoute } from "@longlead/shared/rules/identity";
 import { getBodyLengthError } from "@longlead/shared/rules/messageState";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { TextField } from "@/components/forms/TextField";
@@ -19,17 +19,36 @@ import { useAction } from "@/services/useAction";
 import { useMembership, useRecords, useWorkspace } from "@/services/workspace/hooks";
 import { askToConfirm } from "@/stores/feedback";
 
-function EntryEditor({ entry, onClose }: { entry: OutboxEntry; onClose: () => void }): ReactElement {
+function EntryEditor({
+  entry,
+  onClose,
+}: {
+  entry: OutboxEntry;
+  onClose: () => void;
+}): ReactElement {
   const { outbox } = useWorkspace();
   const [body, setBody] = useState(entry.body);
   const save = useAction(() => outbox.editEntry(entry.id, { body: body.trim() }).then(onClose));
   const lengthError = getBodyLengthError(body, entry.route.channel);
   return (
     <>
-      <TextField label={t("outbox.messageLabel")} multiline autoFocus value={body} onChangeText={setBody} error={lengthError ?? undefined} className="h-28" />
+      <TextField
+        label={t("outbox.messageLabel")}
+        multiline
+        autoFocus
+        value={body}
+        onChangeText={setBody}
+        error={lengthError ?? undefined}
+        className="h-28"
+      />
       <View className="flex-row justify-end gap-2">
         <Button label={t("common.cancel")} variant="neutral" onPress={onClose} />
-        <Button label={t("common.save")} isDisabled={lengthError !== null || (!body.trim() && !entry.attachment)} isBusy={save.isPending} onPress={save.runAction} />
+        <Button
+          label={t("common.save")}
+          isDisabled={lengthError !== null || (!body.trim() && !entry.attachment)}
+          isBusy={save.isPending}
+          onPress={save.runAction}
+        />
       </View>
     </>
   );
@@ -38,13 +57,27 @@ function EntryEditor({ entry, onClose }: { entry: OutboxEntry; onClose: () => vo
 export function UnsentEntry({ entry }: { entry: OutboxEntry }): ReactElement {
   const { outbox } = useWorkspace();
   const { practice } = useMembership();
-  const client = Object.values(useRecords("clients")).find(({ conversationId }) => conversationId === entry.conversationId);
+  const client = Object.values(useRecords("clients")).find(
+    ({ conversationId }) => conversationId === entry.conversationId,
+  );
   const [isEditing, setIsEditing] = useState(false);
-  const newRoute = entry.state === "route_changed" && client ? resolveMessageRoute(practice, client, entry.route.channel) : null;
+  const newRoute =
+    entry.state === "route_changed" && client
+      ? resolveMessageRoute(practice, client, entry.route.channel)
+      : null;
 
-  const resend = useAction(async () => (newRoute ? outbox.editEntry(entry.id, { route: newRoute }) : outbox.retryEntry(entry.id)));
+  const resend = useAction(async () =>
+    newRoute ? outbox.editEntry(entry.id, { route: newRoute }) : outbox.retryEntry(entry.id),
+  );
   const discard = useAction(async () => {
-    if (await askToConfirm({ title: t("outbox.discardTitle"), confirmLabel: t("common.discard"), isDestructive: true })) await outbox.discardEntry(entry.id);
+    if (
+      await askToConfirm({
+        title: t("outbox.discardTitle"),
+        confirmLabel: t("common.discard"),
+        isDestructive: true,
+      })
+    )
+      await outbox.discardEntry(entry.id);
   });
 
   return (
@@ -53,12 +86,21 @@ export function UnsentEntry({ entry }: { entry: OutboxEntry }): ReactElement {
         <Text variant="row" className="shrink grow">
           {client ? formatClientName(client) : t("clients.fallbackName")}
         </Text>
-        {entry.attachment && <Tag label={t(`media.${entry.attachment.mediaType}`)} icon="paperclip" />}
+        {entry.attachment && (
+          <Tag label={t(`media.${entry.attachment.mediaType}`)} icon="paperclip" />
+        )}
         {entry.state === "queued" && <Tag label={t("thread.status.queued")} icon="clock-outline" />}
       </View>
       {entry.state === "stale" && <Notice text={t("outbox.stale")} />}
-      {newRoute && <Notice title={entry.errorMessage ?? ""} text={t("outbox.newRoute", { route: describeRoute(newRoute, practice).label })} />}
-      {(entry.state === "failed" || entry.state === "refused") && <Notice tone="danger" text={entry.errorMessage ?? t("outbox.unreadable")} />}
+      {newRoute && (
+        <Notice
+          title={entry.errorMessage ?? ""}
+          text={t("outbox.newRoute", { route: describeRoute(newRoute, practice).label })}
+        />
+      )}
+      {(entry.state === "failed" || entry.state === "refused") && (
+        <Notice tone="danger" text={entry.errorMessage ?? t("outbox.unreadable")} />
+      )}
       {isEditing ? (
         <EntryEditor entry={entry} onClose={() => setIsEditing(false)} />
       ) : (
@@ -69,10 +111,33 @@ export function UnsentEntry({ entry }: { entry: OutboxEntry }): ReactElement {
             </Text>
           )}
           <View className="flex-row flex-wrap justify-end gap-2">
-            {entry.body !== "" && <IconButton icon="content-copy" label={t("common.copyText")} onPress={() => void copyText(entry.body)} />}
-            <IconButton icon="pencil-outline" label={t("common.edit")} isDisabled={!isEditable(entry)} onPress={() => setIsEditing(true)} />
-            <IconButton icon="trash-can-outline" variant="dangerTinted" label={t("common.discard")} isDisabled={!isEditable(entry)} onPress={discard.runAction} />
-            {entry.state !== "queued" && <Button label={t(`outbox.resend.${entry.state}`)} isBusy={resend.isPending} onPress={resend.runAction} />}
+            {entry.body !== "" && (
+              <IconButton
+                icon="content-copy"
+                label={t("common.copyText")}
+                onPress={() => void copyText(entry.body)}
+              />
+            )}
+            <IconButton
+              icon="pencil-outline"
+              label={t("common.edit")}
+              isDisabled={!isEditable(entry)}
+              onPress={() => setIsEditing(true)}
+            />
+            <IconButton
+              icon="trash-can-outline"
+              variant="dangerTinted"
+              label={t("common.discard")}
+              isDisabled={!isEditable(entry)}
+              onPress={discard.runAction}
+            />
+            {entry.state !== "queued" && (
+              <Button
+                label={t(`outbox.resend.${entry.state}`)}
+                isBusy={resend.isPending}
+                onPress={resend.runAction}
+              />
+            )}
           </View>
         </>
       )}

@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { clientsApi } from "@longlead/shared/api/clients";
 import { formatFullDateTime } from "@longlead/shared/format/time";
-import { vcprWithdrawalSchema, type Pet, type Vcpr } from "@longlead/shared/schemas/clients";
+import { type Pet, type Vcpr, vcprWithdrawalSchema } from "@longlead/shared/schemas/clients";
 import { useQuery } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 
@@ -25,11 +25,29 @@ interface PetDialogProps {
 
 function WithdrawDialog({ pet, onClose }: PetDialogProps): ReactElement {
   const { api } = useWorkspace();
-  const form = useForm({ defaultValues: { reason: "" }, resolver: zodResolver(vcprWithdrawalSchema) });
+  const form = useForm({
+    defaultValues: { reason: "" },
+    resolver: zodResolver(vcprWithdrawalSchema),
+  });
   return (
-    <FormDialog title={t("relationship.withdrawTitle", { pet: pet.name })} form={form} submitLabel={t("relationship.withdraw")} submitVariant="danger" onClose={onClose} onSubmit={(body) => api.sendRequest(clientsApi.withdrawVcpr, { id: pet.id, body }).then(onClose)}>
+    <FormDialog
+      title={t("relationship.withdrawTitle", { pet: pet.name })}
+      form={form}
+      submitLabel={t("relationship.withdraw")}
+      submitVariant="danger"
+      onClose={onClose}
+      onSubmit={(body) =>
+        api.sendRequest(clientsApi.withdrawVcpr, { id: pet.id, body }).then(onClose)
+      }
+    >
       <Text>{t("relationship.withdrawText")}</Text>
-      <FormTextField control={form.control} name="reason" label={t("relationship.reason")} multiline className="h-20" />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t("relationship.reason")}
+        multiline
+        className="h-20"
+      />
     </FormDialog>
   );
 }
@@ -43,7 +61,11 @@ function HistoryEntry({ vcpr }: { vcpr: Vcpr }): ReactElement {
       {vcpr.note !== "" && <Text selectable>{vcpr.note}</Text>}
       {vcpr.withdrawnAt !== null && (
         <Text variant="meta" color="danger">
-          {t("relationship.withdrawnBy", { name: vcpr.withdrawnByName, date: formatFullDateTime(vcpr.withdrawnAt, timezone), reason: vcpr.withdrawalReason })}
+          {t("relationship.withdrawnBy", {
+            name: vcpr.withdrawnByName,
+            date: formatFullDateTime(vcpr.withdrawnAt, timezone),
+            reason: vcpr.withdrawalReason,
+          })}
         </Text>
       )}
     </View>
@@ -54,7 +76,11 @@ export function HistoryDialog({ pet, onClose }: PetDialogProps): ReactElement {
   const { api } = useWorkspace();
   const isVet = useMembership().member.role === "vet";
   const [isWithdrawing, setIsWithdrawing] = useState(false);
-  const query = useQuery({ queryKey: ["vcprs", pet.id, pet.vcpr?.id], queryFn: () => api.sendRequest(clientsApi.listVcprs, { id: pet.id }), staleTime: 0 });
+  const query = useQuery({
+    queryKey: ["vcprs", pet.id, pet.vcpr?.id],
+    queryFn: () => api.sendRequest(clientsApi.listVcprs, { id: pet.id }),
+    staleTime: 0,
+  });
 
   if (isWithdrawing) return <WithdrawDialog pet={pet} onClose={() => setIsWithdrawing(false)} />;
   return (
@@ -64,12 +90,22 @@ export function HistoryDialog({ pet, onClose }: PetDialogProps): ReactElement {
       actions={
         <>
           <Button label={t("common.close")} variant="neutral" onPress={onClose} />
-          {isVet && pet.vcpr && <Button label={t("relationship.withdraw")} variant="dangerTinted" onPress={() => setIsWithdrawing(true)} />}
+          {isVet && pet.vcpr && (
+            <Button
+              label={t("relationship.withdraw")}
+              variant="dangerTinted"
+              onPress={() => setIsWithdrawing(true)}
+            />
+          )}
           <ConfirmRelationshipButton pet={pet} />
         </>
       }
     >
-      {query.data ? query.data.items.map((vcpr) => <HistoryEntry key={vcpr.id} vcpr={vcpr} />) : <LoadStatus query={query} />}
+      {query.data ? (
+        query.data.items.map((vcpr) => <HistoryEntry key={vcpr.id} vcpr={vcpr} />)
+      ) : (
+        <LoadStatus query={query} />
+      )}
       {query.data?.items.length === 0 && <Text color="quiet">{t("relationship.noHistory")}</Text>}
     </Dialog>
   );

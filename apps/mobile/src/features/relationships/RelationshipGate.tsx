@@ -10,7 +10,12 @@ import { ConfirmRelationshipButton } from "./ConfirmRelationshipButton";
 export function RelationshipGate({ pet }: { pet: Pet }): ReactElement {
   const { role } = useMembership().member;
   return (
-    <EmptyState icon="shield-alert-outline" tone="caution" title={t("relationship.gateTitle")} text={t(`relationship.gateText.${role}`, { pet: pet.name })}>
+    <EmptyState
+      icon="shield-alert-outline"
+      tone="caution"
+      title={t("relationship.gateTitle")}
+      text={t(`relationship.gateText.${role}`, { pet: pet.name })}
+    >
       <ConfirmRelationshipButton pet={pet} />
     </EmptyState>
   );

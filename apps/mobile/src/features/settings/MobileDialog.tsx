@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { practicesApi } from "@longlead/shared/api/practices";
 import { mobileChangeSchema, mobileConfirmationSchema } from "@longlead/shared/schemas/practices";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { FormDialog } from "@/components/forms/FormDialog";
@@ -12,18 +12,45 @@ import { t } from "@/i18n";
 import { useMembership, useWorkspace } from "@/services/workspace/hooks";
 import { queryKeys } from "@/services/workspace/recordCache";
 
-function CodeDialog({ number, onRestart, onClose }: { number: string; onRestart: () => void; onClose: () => void }): ReactElement {
+function CodeDialog({
+  number,
+  onRestart,
+  onClose,
+}: {
+  number: string;
+  onRestart: () => void;
+  onClose: () => void;
+}): ReactElement {
   const { api, queryClient } = useWorkspace();
-  const form = useForm({ defaultValues: { code: "" }, resolver: zodResolver(mobileConfirmationSchema) });
+  const form = useForm({
+    defaultValues: { code: "" },
+    resolver: zodResolver(mobileConfirmationSchema),
+  });
 
   async function submitCode(body: { code: string }): Promise<void> {
-    queryClient.setQueryData(queryKeys.membership, await api.sendRequest(practicesApi.confirmMobile, { body }));
+    queryClient.setQueryData(
+      queryKeys.membership,
+      await api.sendRequest(practicesApi.confirmMobile, { body }),
+    );
     onClose();
   }
   return (
-    <FormDialog title={t("mobile.codeTitle")} form={form} submitLabel={t("mobile.confirm")} onSubmit={submitCode} onClose={onClose}>
+    <FormDialog
+      title={t("mobile.codeTitle")}
+      form={form}
+      submitLabel={t("mobile.confirm")}
+      onSubmit={submitCode}
+      onClose={onClose}
+    >
       <Text>{t("mobile.codeText", { number })}</Text>
-      <FormTextField control={form.control} name="code" label={t("mobile.code")} inputMode="numeric" autoComplete="one-time-code" autoFocus />
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t("mobile.code")}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
       <Button label={t("mobile.newCode")} variant="plain" onPress={onRestart} />
     </FormDialog>
   );
@@ -33,7 +60,10 @@ export function MobileDialog({ onClose }: { onClose: () => void }): ReactElement
   const { api, queryClient } = useWorkspace();
   const { hasProvider } = useMembership().practice;
   const [pendingNumber, setPendingNumber] = useState<string | null>(null);
-  const form = useForm({ defaultValues: { mobileE164: "" }, resolver: zodResolver(mobileChangeSchema) });
+  const form = useForm({
+    defaultValues: { mobileE164: "" },
+    resolver: zodResolver(mobileChangeSchema),
+  });
 
   async function submitNumber(body: { mobileE164: string }): Promise<void> {
     const { codeSent } = await api.sendRequest(practicesApi.changeMobile, { body });
@@ -42,11 +72,31 @@ export function MobileDialog({ onClose }: { onClose: () => void }): ReactElement
     onClose();
   }
 
-  if (pendingNumber) return <CodeDialog number={pendingNumber} onRestart={() => setPendingNumber(null)} onClose={onClose} />;
+  if (pendingNumber)
+    return (
+      <CodeDialog
+        number={pendingNumber}
+        onRestart={() => setPendingNumber(null)}
+        onClose={onClose}
+      />
+    );
   return (
-    <FormDialog title={t("mobile.title")} form={form} submitLabel={hasProvider ? t("mobile.sendCode") : t("common.save")} onSubmit={submitNumber} onClose={onClose}>
+    <FormDialog
+      title={t("mobile.title")}
+      form={form}
+      submitLabel={hasProvider ? t("mobile.sendCode") : t("common.save")}
+      onSubmit={submitNumber}
+      onClose={onClose}
+    >
       {hasProvider && <Text>{t("mobile.text")}</Text>}
-      <FormTextField control={form.control} name="mobileE164" label={t("clientForm.mobile")} inputMode="tel" autoComplete="tel" autoFocus />
+      <FormTextField
+        control={form.control}
+        name="mobileE164"
+        label={t("clientForm.mobile")}
+        inputMode="tel"
+        autoComplete="tel"
+        autoFocus
+      />
     </FormDialog>
   );
 }

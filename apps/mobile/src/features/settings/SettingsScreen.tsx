@@ -30,18 +30,46 @@ function AccountCard(): ReactElement {
   const switchAction = useAction(async () => {
     const count = workspace.outbox.store.getState().entries.length;
     const title = t("settings.switchPractice");
-    if (count === 0 || (await askToConfirm({ title, text: t("settings.switchWarning", { count }), confirmLabel: title }))) selectPractice(null);
+    if (
+      count === 0 ||
+      (await askToConfirm({
+        title,
+        text: t("settings.switchWarning", { count }),
+        confirmLabel: title,
+      }))
+    )
+      selectPractice(null);
   });
 
   return (
     <Card>
       <View className="flex-row flex-wrap items-center gap-2">
-        <Summary icon="account-outline" title={member.displayName} detail={t(`settings.tiers.${member.membershipTier}`)} />
-        <Button label={t("signOut.action")} icon="logout" variant="neutral" onPress={signOutAction.runAction} />
+        <Summary
+          icon="account-outline"
+          title={member.displayName}
+          detail={t(`settings.tiers.${member.membershipTier}`)}
+        />
+        <Button
+          label={t("signOut.action")}
+          icon="logout"
+          variant="neutral"
+          onPress={signOutAction.runAction}
+        />
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
-        <Summary icon="office-building-outline" title={practice.name} detail={t("settings.timezone", { zone: formatZoneName(practice.timezone) })} />
-        {hasOtherPractices && <Button label={t("settings.switchPractice")} icon="swap-horizontal" variant="neutral" onPress={switchAction.runAction} />}
+        <Summary
+          icon="office-building-outline"
+          title={practice.name}
+          detail={t("settings.timezone", { zone: formatZoneName(practice.timezone) })}
+        />
+        {hasOtherPractices && (
+          <Button
+            label={t("settings.switchPractice")}
+            icon="swap-horizontal"
+            variant="neutral"
+            onPress={switchAction.runAction}
+          />
+        )}
       </View>
     </Card>
   );

@@ -14,11 +14,17 @@ import { selectPractice, type SignedInAccount } from "@/stores/account";
 import { refreshAccount, signOut } from "./accountActions";
 import { WelcomeFrame } from "./WelcomeFrame";
 
-export function PracticeSelectScreen({ account: { member, practices } }: { account: SignedInAccount }): ReactElement {
+export function PracticeSelectScreen({
+  account: { member, practices },
+}: {
+  account: SignedInAccount;
+}): ReactElement {
   const { serverUrl } = useServices();
   const refresh = useAction(() => refreshAccount(serverUrl));
   const signOutAction = useAction(() => signOut(serverUrl));
-  const signOutButton = <Button label={t("signOut.action")} variant="plain" onPress={signOutAction.runAction} />;
+  const signOutButton = (
+    <Button label={t("signOut.action")} variant="plain" onPress={signOutAction.runAction} />
+  );
 
   if (practices.length === 0) {
     return (
@@ -27,16 +33,27 @@ export function PracticeSelectScreen({ account: { member, practices } }: { accou
           <Fact label={t("practices.signedInAs")} value={member.displayName} />
           <Fact label={t("practices.networkId")} value={member.networkMemberId} />
         </Card>
-        <Button label={t("practices.checkAgain")} isBusy={refresh.isPending} onPress={refresh.runAction} />
+        <Button
+          label={t("practices.checkAgain")}
+          isBusy={refresh.isPending}
+          onPress={refresh.runAction}
+        />
         {signOutButton}
       </WelcomeFrame>
     );
   }
   return (
-    <WelcomeFrame title={t("practices.title")} text={t("practices.text", { name: member.displayName })}>
+    <WelcomeFrame
+      title={t("practices.title")}
+      text={t("practices.text", { name: member.displayName })}
+    >
       {practices.map(({ id, name, practiceNumberE164, country }) => (
         <CardButton key={id} onPress={() => selectPractice(id)}>
-          <Summary icon="office-building-outline" title={name} detail={practiceNumberE164 ? formatPhoneNumber(practiceNumberE164, country) : undefined} />
+          <Summary
+            icon="office-building-outline"
+            title={name}
+            detail={practiceNumberE164 ? formatPhoneNumber(practiceNumberE164, country) : undefined}
+          />
           <Icon name="chevron-right" />
         </CardButton>
       ))}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -15,7 +15,8 @@ import { signIn } from "./accountActions";
 import { WelcomeFrame } from "./WelcomeFrame";
 
 function describeSignInError(error: unknown): string {
-  const isPopupBlocked = error instanceof Error && "code" in error && error.code === "ERR_WEB_BROWSER_BLOCKED";
+  const isPopupBlocked =
+    error instanceof Error && "code" in error && error.code === "ERR_WEB_BROWSER_BLOCKED";
   return isPopupBlocked ? t("signIn.popupBlocked") : describeError(error);
 }
 
@@ -31,9 +32,21 @@ export function SignInScreen(): ReactElement {
   return (
     <WelcomeFrame title="Longlead" text={t("signIn.tagline")}>
       <Card className="mb-2">
-        <Summary icon="message-text-outline" title={t("signIn.chatTitle")} detail={t("signIn.chatDetail")} />
-        <Summary icon="phone-outline" title={t("signIn.callsTitle")} detail={t("signIn.callsDetail")} />
-        <Summary icon="video-outline" title={t("signIn.videoTitle")} detail={t("signIn.videoDetail")} />
+        <Summary
+          icon="message-text-outline"
+          title={t("signIn.chatTitle")}
+          detail={t("signIn.chatDetail")}
+        />
+        <Summary
+          icon="phone-outline"
+          title={t("signIn.callsTitle")}
+          detail={t("signIn.callsDetail")}
+        />
+        <Summary
+          icon="video-outline"
+          title={t("signIn.videoTitle")}
+          detail={t("signIn.videoDetail")}
+        />
       </Card>
       {errorText !== null && <Notice tone="danger" text={errorText} />}
       {errorText === null && hasExpired && <Notice text={t("signIn.expired")} />}

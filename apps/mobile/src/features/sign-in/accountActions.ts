@@ -8,7 +8,11 @@ import { removeSyncedContacts } from "@/features/calls/phoneContacts";
 import { t } from "@/i18n";
 import { notifier } from "@/platform/notifier";
 import { reportError } from "@/services/crashReports";
-import { countUnsentWork, removeAllLocalData, removeCachedRecords } from "@/services/workspace/localData";
+import {
+  countUnsentWork,
+  removeAllLocalData,
+  removeCachedRecords,
+} from "@/services/workspace/localData";
 import { clearAccount, storeSignIn, updateAccount, useAccountStore } from "@/stores/account";
 import { askToConfirm, cancelPrompts, showToast } from "@/stores/feedback";
 
@@ -20,7 +24,8 @@ export async function signIn(serverUrl: string): Promise<void> {
   if (result.type !== "success") return;
 
   const { code, state } = Linking.parse(result.url).queryParams ?? {};
-  if (typeof code !== "string" || typeof state !== "string") throw createError("sign_in_expired", { message: t("signIn.notCompleted") });
+  if (typeof code !== "string" || typeof state !== "string")
+    throw createError("sign_in_expired", { message: t("signIn.notCompleted") });
   storeSignIn(await api.sendRequest(authApi.finishSignIn, { body: { attempt, code, state } }));
 }
 
@@ -44,7 +49,10 @@ export function handleAccessLoss(error: RequestError, practiceId?: string): void
 
   const practices = account.practices.filter(({ id }) => id !== practiceId);
   cancelPrompts();
-  removeClientData(account.member.id, practices.map(({ id }) => id));
+  removeClientData(
+    account.member.id,
+    practices.map(({ id }) => id),
+  );
   updateAccount({ practices });
   showToast(error.message);
 }
@@ -53,11 +61,18 @@ export async function refreshAccount(serverUrl: string): Promise<void> {
   const token = useAccountStore.getState().account?.token;
   if (!token) return;
   const isCurrent = (): boolean => useAccountStore.getState().account?.token === token;
-  const api = createApiClient({ serverUrl, credentials: { token }, onAccessLost: (error) => isCurrent() && handleAccessLoss(error) });
+  const api = createApiClient({
+    serverUrl,
+    credentials: { token },
+    onAccessLost: (error) => isCurrent() && handleAccessLoss(error),
+  });
   const account = await api.sendRequest(authApi.getAccount, {});
   if (!isCurrent()) return;
   updateAccount(account);
-  removeClientData(account.member.id, account.practices.map(({ id }) => id));
+  removeClientData(
+    account.member.id,
+    account.practices.map(({ id }) => id),
+  );
 }
 
 /** `closeWorkspace` runs before the wipe, so that nothing writes to the storage after it. */
@@ -76,6 +91,8 @@ export async function signOut(serverUrl: string, closeWorkspace?: () => void): P
   closeWorkspace?.();
   endSignIn(account.member.id, false);
   // Offline, the token cannot be revoked, but no copy of it remains.
-  createApiClient({ serverUrl, credentials: { token: account.token } }).sendRequest(authApi.revokeToken, {}).catch(() => undefined);
+  createApiClient({ serverUrl, credentials: { token: account.token } })
+    .sendRequest(authApi.revokeToken, {})
+    .catch(() => undefined);
   await removeAllLocalData(account.member.id);
 }

@@ -15,7 +15,8 @@ export function ThreadScreen({ conversationId }: { conversationId: string }): Re
   const query = useThreadPaging(conversationId);
   const conversation = useCachedRecord("conversations", conversationId);
   const client = useCachedRecord("clients", conversation?.clientId);
-  if (!conversation || !client) return <LoadingScreen title={t("thread.title")} parentHref="/inbox" query={query} />;
+  if (!conversation || !client)
+    return <LoadingScreen title={t("thread.title")} parentHref="/inbox" query={query} />;
 
   return (
     <View className="flex-1 bg-ground">

@@ -1,17 +1,20 @@
-import { useStore } from "zustand";
-import { t } from "@/i18n";
 import { conversationsApi } from "@longlead/shared/api/conversations";
 import type { Conversation } from "@longlead/shared/schemas/conversations";
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
+import { useStore } from "zustand";
 
+import { t } from "@/i18n";
 import { useIsAppActive } from "@/services/appState";
 import { useIsOffline, useWorkspace } from "@/services/workspace/hooks";
-import { EMPTY_THREAD, queryKeys, type CachedThread } from "@/services/workspace/recordCache";
+import { type CachedThread, EMPTY_THREAD, queryKeys } from "@/services/workspace/recordCache";
 
 export function useCachedThread(conversationId: string): CachedThread {
-  return useQuery<CachedThread>({ queryKey: queryKeys.getThreadKey(conversationId), queryFn: skipToken }).data ?? EMPTY_THREAD;
+  return (
+    useQuery<CachedThread>({ queryKey: queryKeys.getThreadKey(conversationId), queryFn: skipToken })
+      .data ?? EMPTY_THREAD
+  );
 }
 
 /** Fetches the newest page if it is missing. Each `refetch` then adds the next older page. */
@@ -22,7 +25,12 @@ export function useThreadPaging(conversationId: string): UseQueryResult {
     enabled: () => cache.readThread(conversationId).paging === null,
     async queryFn() {
       const cursor = cache.readThread(conversationId).paging?.nextCursor ?? undefined;
-      cache.storeThreadPage(await api.sendRequest(conversationsApi.getThreadPage, { id: conversationId, query: { cursor } }));
+      cache.storeThreadPage(
+        await api.sendRequest(conversationsApi.getThreadPage, {
+          id: conversationId,
+          query: { cursor },
+        }),
+      );
       return true;
     },
   });
@@ -33,7 +41,8 @@ export function useMarkRead({ id, unreadCount, lastMessageAt }: Conversation): v
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const isOffline = useIsOffline();
-  const seenThrough = isFocused && isAppActive && !isOffline && unreadCount > 0 ? lastMessageAt : null;
+  const seenThrough =
+    isFocused && isAppActive && !isOffline && unreadCount > 0 ? lastMessageAt : null;
 
   useEffect(() => {
     if (!seenThrough) return;
@@ -48,6 +57,12 @@ export function useMarkRead({ id, unreadCount, lastMessageAt }: Conversation): v
 /** Names the client or colleague who is typing in this conversation. */
 export function useTypingLabel(conversationId: string): string | undefined {
   const { typing, memberId } = useWorkspace();
-  const name = useStore(typing.store, ({ typists }) => typists.find((typist) => typist.conversationId === conversationId && typist.typistId !== memberId)?.typistName);
+  const name = useStore(
+    typing.store,
+    ({ typists }) =>
+      typists.find(
+        (typist) => typist.conversationId === conversationId && typist.typistId !== memberId,
+      )?.typistName,
+  );
   return name && t("thread.typing", { name });
 }

@@ -14,11 +14,21 @@ export function useDeviceTextAction(message: Message): { label: string; onPress:
   const { finishText } = useDeviceTexts();
   const deviceId = useDeviceState((state) => state.deviceId);
   const hasAttachment = message.mediaUrl !== null;
-  const { data: canSendText } = useQuery({ queryKey: ["canSendText", hasAttachment], queryFn: () => phone.canSendText(hasAttachment), networkMode: "always" });
+  const { data: canSendText } = useQuery({
+    queryKey: ["canSendText", hasAttachment],
+    queryFn: () => phone.canSendText(hasAttachment),
+    networkMode: "always",
+  });
   const { runAction: onPress } = useAction(() => finishText(message));
 
   if (message.claimedByDeviceId) {
-    return { onPress, label: message.claimedByDeviceId === deviceId ? t("deviceText.askTitle") : t("deviceText.openElsewhere") };
+    return {
+      onPress,
+      label:
+        message.claimedByDeviceId === deviceId
+          ? t("deviceText.askTitle")
+          : t("deviceText.openElsewhere"),
+    };
   }
   return { onPress, label: canSendText ? t("deviceText.sendNow") : t("deviceText.finishOnPhone") };
 }

@@ -20,7 +20,9 @@ export function useDeviceTexts(): DeviceTexts {
   const { phone } = useServices();
 
   async function reportResult({ id }: Message, result: DeviceTextResult): Promise<void> {
-    cache.storeChanges({ messages: [await api.sendRequest(messagesApi.reportDeviceText, { id, body: { result } })] });
+    cache.storeChanges({
+      messages: [await api.sendRequest(messagesApi.reportDeviceText, { id, body: { result } })],
+    });
     if (result !== "sent" || useDeviceState.getState().hasSeenMobileTextNote) return;
     updateDeviceState({ hasSeenMobileTextNote: true });
     await showExplanation(t("deviceText.repliesTitle"), t("deviceText.repliesText"));
@@ -41,8 +43,13 @@ export function useDeviceTexts(): DeviceTexts {
   }
 
   async function openComposer(message: Message): Promise<void> {
-    const attachment = message.mediaUrl ? await downloadMedia(workspace, message, "mms") : undefined;
-    const claim = await api.sendRequest(messagesApi.claimDeviceText, { id: message.id, body: { deviceId: getDeviceId() } });
+    const attachment = message.mediaUrl
+      ? await downloadMedia(workspace, message, "mms")
+      : undefined;
+    const claim = await api.sendRequest(messagesApi.claimDeviceText, {
+      id: message.id,
+      body: { deviceId: getDeviceId() },
+    });
     cache.storeChanges({ messages: [claim.message] });
     const result = await phone.composeText({ toE164: claim.toE164, body: claim.body, attachment });
     await (result === "unknown" ? askForResult(message) : reportResult(message, result));
@@ -55,7 +62,11 @@ export function useDeviceTexts(): DeviceTexts {
       else await showExplanation(t("deviceText.finishOnPhone"), t("deviceText.finishOnPhoneText"));
     },
     async discardText(message) {
-      const isConfirmed = await askToConfirm({ title: t("outbox.discardTitle"), confirmLabel: t("common.discard"), isDestructive: true });
+      const isConfirmed = await askToConfirm({
+        title: t("outbox.discardTitle"),
+        confirmLabel: t("common.discard"),
+        isDestructive: true,
+      });
       if (isConfirmed) await reportResult(message, "discarded");
     },
   };

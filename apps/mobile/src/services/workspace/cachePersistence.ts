@@ -1,6 +1,10 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type { QueryClient } from "@tanstack/react-query";
-import { persistQueryClientRestore, persistQueryClientSubscribe, type PersistedClient } from "@tanstack/react-query-persist-client";
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from "@tanstack/react-query-persist-client";
 import type { MMKV } from "react-native-mmkv";
 
 import { createCacheTrimmer } from "./cacheBounds";
@@ -17,14 +21,20 @@ interface CachePersistence {
   startSaving(): () => void;
 }
 
-export function createCachePersistence(queryClient: QueryClient, cache: RecordCache, storage: MMKV): CachePersistence {
+export function createCachePersistence(
+  queryClient: QueryClient,
+  cache: RecordCache,
+  storage: MMKV,
+): CachePersistence {
   let isSaving = false;
 
   function serializeTrimmed(client: PersistedClient): string {
     const trimQueryData = createCacheTrimmer(cache);
     const queries = client.clientState.queries.flatMap((query) => {
       const data = trimQueryData(query.queryKey, query.state.data);
-      return data === undefined ? [] : { ...query, state: { ...query.state, data, status: "success", error: null } };
+      return data === undefined
+        ? []
+        : { ...query, state: { ...query.state, data, status: "success", error: null } };
     });
     return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
   }
@@ -43,12 +53,16 @@ export function createCachePersistence(queryClient: QueryClient, cache: RecordCa
 
   return {
     // A cache that cannot be read is discarded by the library and refetched.
-    restoreCache: () => persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined),
+    restoreCache: () =>
+      persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined),
     startSaving() {
       isSaving = true;
       const unsubscribe = persistQueryClientSubscribe({
         ...options,
-        dehydrateOptions: { shouldDehydrateQuery: (query) => query.queryKey[0] === "stored" && query.state.data !== undefined },
+        dehydrateOptions: {
+          shouldDehydrateQuery: (query) =>
+            query.queryKey[0] === "stored" && query.state.data !== undefined,
+        },
       });
       return () => {
         isSaving = false;

@@ -2,6 +2,7 @@ import { createApiClient } from "@longlead/shared/api/client";
 import { isRefusal, type RequestError } from "@longlead/shared/api/errors";
 import { messagesApi } from "@longlead/shared/api/messages";
 import { sessionsApi } from "@longlead/shared/api/sessions";
+import { createDrafts } from "@longlead/shared/outbox/drafts";
 import { createOutbox } from "@longlead/shared/outbox/outbox";
 import { createConnection } from "@longlead/shared/realtime/connection";
 import type { StaffProtocol } from "@longlead/shared/realtime/events";
@@ -14,7 +15,6 @@ import { deviceStorage } from "@/platform/storage";
 import { addForegroundListener } from "@/services/appState";
 
 import { createCachePersistence } from "./cachePersistence";
-import { createDrafts } from "@longlead/shared/outbox/drafts";
 import { openLocalData } from "./localData";
 import { createNotesSync } from "./notesSync";
 import { createRecordCache, queryKeys } from "./recordCache";
@@ -37,14 +37,25 @@ interface WorkspaceOptions {
 function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
     // Events and catch-up keep every result current, so nothing goes stale by age.
-    defaultOptions: { queries: { staleTime: Infinity, structuralSharing: false, retry: (failureCount, error) => failureCount < 1 && !isRefusal(error) } },
+    defaultOptions: {
+      queries: {
+        staleTime: Infinity,
+        structuralSharing: false,
+        retry: (failureCount, error) => failureCount < 1 && !isRefusal(error),
+      },
+    },
   });
   queryClient.setQueryDefaults(["stored"], { gcTime: Infinity });
   return queryClient;
 }
 
 /** Returns the functions that undo each subscription. */
-function watchConnectivity({ connection, outbox, drafts, queryClient }: Workspace): ((() => void) | undefined)[] {
+function watchConnectivity({
+  connection,
+  outbox,
+  drafts,
+  queryClient,
+}: Workspace): ((() => void) | undefined)[] {
   const networkSubscription = addNetworkStateListener(() => connection.probeServer());
   onlineManager.setOnline(false);
   return [
@@ -59,12 +70,21 @@ function watchConnectivity({ connection, outbox, drafts, queryClient }: Workspac
       onlineManager.setOnline(status === "online");
       if (status !== "online") return;
       void queryClient.invalidateQueries({ queryKey: queryKeys.membership });
-      void queryClient.refetchQueries({ type: "active", predicate: (query) => query.state.status === "error" });
+      void queryClient.refetchQueries({
+        type: "active",
+        predicate: (query) => query.state.status === "error",
+      });
     }),
   ];
 }
 
-export function createWorkspace({ serverUrl, token, member, practice, onAccessLost }: WorkspaceOptions): Workspace {
+export function createWorkspace({
+  serverUrl,
+  token,
+  member,
+  practice,
+  onAccessLost,
+}: WorkspaceOptions): Workspace {
   const credentials = { token, practiceId: practice.id };
   const { storage, files } = openLocalData(member.id, practice.id);
   const cleanupCallbacks: ((() => void) | undefined)[] = [];
@@ -103,11 +123,13 @@ export function createWorkspace({ serverUrl, token, member, practice, onAccessLo
   const outbox: Workspace["outbox"] = createOutbox({
     storage,
     attachments: files,
-    getTime: Date.now,
+    getTime: () => Date.now(),
     transport: {
       uploadMedia: (upload) => api.sendRequest(messagesApi.uploadMedia, upload),
-      sendMessage: async (input) => cache.storeChanges({ messages: [await connection.sendRequest("message:send", input)] }),
-      fetchMessage: async (id) => cache.storeChanges({ messages: [await api.sendRequest(messagesApi.getMessage, { id })] }),
+      sendMessage: async (input) =>
+        cache.storeChanges({ messages: [await connection.sendRequest("message:send", input)] }),
+      fetchMessage: async (id) =>
+        cache.storeChanges({ messages: [await api.sendRequest(messagesApi.getMessage, { id })] }),
     },
   });
 
@@ -116,12 +138,24 @@ export function createWorkspace({ serverUrl, token, member, practice, onAccessLo
     practiceId: practice.id,
     initialMembership: { member, practice, colleagues: [member], takesCalls: false },
     drafts: createDrafts(storage),
-    storage, files, api, connection, queryClient, cache, outbox, notes, typing,
+    storage,
+    files,
+    api,
+    connection,
+    queryClient,
+    cache,
+    outbox,
+    notes,
+    typing,
     async open() {
       isOpen = true;
       await persistence.restoreCache();
       if (!isOpen || cleanupCallbacks.length > 0) return;
-      cleanupCallbacks.push(connection.close, persistence.startSaving(), ...watchConnectivity(workspace));
+      cleanupCallbacks.push(
+        connection.close,
+        persistence.startSaving(),
+        ...watchConnectivity(workspace),
+      );
       connection.open();
     },
     close() {

@@ -11,9 +11,16 @@ import { queryKeys, type RecordKind, type RecordOf } from "./recordCache";
 import type { Workspace } from "./types";
 
 const NO_RECORDS = {};
-const RECORD_ENDPOINTS = { clients: clientsApi.getClient, sessions: sessionsApi.getSession, calls: callsApi.getCall };
+const RECORD_ENDPOINTS = {
+  clients: clientsApi.getClient,
+  sessions: sessionsApi.getSession,
+  calls: callsApi.getCall,
+};
 
-export const WorkspaceContext = createContext<{ workspace: Workspace; membership: Membership } | null>(null);
+export const WorkspaceContext = createContext<{
+  workspace: Workspace;
+  membership: Membership;
+} | null>(null);
 
 function useWorkspaceContext(): { workspace: Workspace; membership: Membership } {
   const context = use(WorkspaceContext);
@@ -34,24 +41,47 @@ export function useIsOffline(): boolean {
 }
 
 export function useRecords<Kind extends RecordKind>(kind: Kind): RecordMap<RecordOf<Kind>> {
-  return useQuery<RecordMap<RecordOf<Kind>>>({ queryKey: queryKeys.getRecordsKey(kind), queryFn: skipToken }).data ?? NO_RECORDS;
+  return (
+    useQuery<RecordMap<RecordOf<Kind>>>({
+      queryKey: queryKeys.getRecordsKey(kind),
+      queryFn: skipToken,
+    }).data ?? NO_RECORDS
+  );
 }
 
 /** Re-renders only when this one record changes. */
-export function useCachedRecord<Kind extends RecordKind>(kind: Kind, id: string | null | undefined): RecordOf<Kind> | undefined {
-  const selectRecord = (records: RecordMap<RecordOf<Kind>>): RecordOf<Kind> | undefined => records[id ?? ""];
-  return useQuery({ queryKey: queryKeys.getRecordsKey(kind), queryFn: skipToken, select: selectRecord }).data;
+export function useCachedRecord<Kind extends RecordKind>(
+  kind: Kind,
+  id: string | null | undefined,
+): RecordOf<Kind> | undefined {
+  const selectRecord = (records: RecordMap<RecordOf<Kind>>): RecordOf<Kind> | undefined =>
+    records[id ?? ""];
+  return useQuery({
+    queryKey: queryKeys.getRecordsKey(kind),
+    queryFn: skipToken,
+    select: selectRecord,
+  }).data;
 }
 
 /** Reads a record from the cache, and fetches it if it is not there. */
-export function useRecord<Kind extends keyof typeof RECORD_ENDPOINTS>(kind: Kind, id: string | null | undefined): [RecordOf<Kind> | undefined, UseQueryResult] {
+export function useRecord<Kind extends keyof typeof RECORD_ENDPOINTS>(
+  kind: Kind,
+  id: string | null | undefined,
+): [RecordOf<Kind> | undefined, UseQueryResult] {
   const { api, cache } = useWorkspace();
   const record = useCachedRecord(kind, id);
   const query = useQuery({
     queryKey: ["fetch", kind, id],
     enabled: Boolean(id) && !record,
     async queryFn() {
-      cache.storeChanges({ [kind]: [await api.sendRequest<(typeof RECORD_ENDPOINTS)[keyof typeof RECORD_ENDPOINTS]>(RECORD_ENDPOINTS[kind], { id: id ?? "" })] });
+      cache.storeChanges({
+        [kind]: [
+          await api.sendRequest<(typeof RECORD_ENDPOINTS)[keyof typeof RECORD_ENDPOINTS]>(
+            RECORD_ENDPOINTS[kind],
+            { id: id ?? "" },
+          ),
+        ],
+      });
       return true;
     },
   });

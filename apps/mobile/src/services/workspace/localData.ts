@@ -1,4 +1,5 @@
 // Each pair of a member and a practice has its own storage, so their data can never mix.
+import { DRAFT_KEY_PREFIX } from "@longlead/shared/outbox/drafts";
 import { readOutboxEntries } from "@longlead/shared/outbox/repository";
 import { listKeySuffixes } from "@longlead/shared/storage/keyValue";
 import type { MMKV } from "react-native-mmkv";
@@ -8,7 +9,6 @@ import { deviceStorage } from "@/platform/storage";
 import type { FileStore } from "@/platform/types";
 import { installationStorage } from "@/stores/deviceState";
 
-import { DRAFT_KEY_PREFIX } from "@longlead/shared/outbox/drafts";
 import { NOTES_KEY_PREFIX } from "./notesSync";
 
 export const CACHE_KEY = "cache";
@@ -28,7 +28,9 @@ export function openLocalData(memberId: string, practiceId: string): LocalData {
 }
 
 function listLocalData(memberId: string): LocalData[] {
-  return listKeySuffixes(installationStorage, getIndexPrefix(memberId)).map((practiceId) => openLocalData(memberId, practiceId));
+  return listKeySuffixes(installationStorage, getIndexPrefix(memberId)).map((practiceId) =>
+    openLocalData(memberId, practiceId),
+  );
 }
 
 export function countUnsentWork(memberId: string): number {
@@ -43,7 +45,8 @@ export function countUnsentWork(memberId: string): number {
 /** Unsent messages, drafts and notes stay for the member's return. */
 export function removeCachedRecords(memberId: string, keptPracticeIds: string[] = []): void {
   for (const practiceId of listKeySuffixes(installationStorage, getIndexPrefix(memberId))) {
-    if (!keptPracticeIds.includes(practiceId)) openLocalData(memberId, practiceId).storage.remove(CACHE_KEY);
+    if (!keptPracticeIds.includes(practiceId))
+      openLocalData(memberId, practiceId).storage.remove(CACHE_KEY);
   }
 }
 

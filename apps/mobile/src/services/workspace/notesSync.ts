@@ -1,7 +1,12 @@
 import { isRefusal } from "@longlead/shared/api/errors";
 import { mergeNotes } from "@longlead/shared/rules/notesMerge";
 import type { NotesUpdate, Session } from "@longlead/shared/schemas/sessions";
-import { listKeySuffixes, readJson, writeJson, type KeyValueStorage } from "@longlead/shared/storage/keyValue";
+import {
+  type KeyValueStorage,
+  listKeySuffixes,
+  readJson,
+  writeJson,
+} from "@longlead/shared/storage/keyValue";
 import * as z from "zod";
 import { createStore, type StoreApi } from "zustand";
 
@@ -17,7 +22,10 @@ const pendingNotesSchema = z.object({
   uploadedText: z.string().nullable(),
 });
 
-type PendingNotes = z.infer<typeof pendingNotesSchema> & { isStorageFull?: boolean; refusal?: string };
+type PendingNotes = z.infer<typeof pendingNotesSchema> & {
+  isStorageFull?: boolean;
+  refusal?: string;
+};
 
 interface NotesState {
   pending: Record<string, PendingNotes | undefined>;
@@ -32,9 +40,17 @@ export interface NotesSync {
   uploadPendingNotes(): void;
 }
 
-export function createNotesSync(storage: KeyValueStorage, uploadNotes: (sessionId: string, update: NotesUpdate) => Promise<string>): NotesSync {
-  const storedEntries = listKeySuffixes(storage, NOTES_KEY_PREFIX).map((id) => [id, readJson(storage, NOTES_KEY_PREFIX + id, pendingNotesSchema)] as const);
-  const store = createStore<NotesState>(() => ({ pending: Object.fromEntries(storedEntries), mergedSessionIds: [] }));
+export function createNotesSync(
+  storage: KeyValueStorage,
+  uploadNotes: (sessionId: string, update: NotesUpdate) => Promise<string>,
+): NotesSync {
+  const storedEntries = listKeySuffixes(storage, NOTES_KEY_PREFIX).map(
+    (id) => [id, readJson(storage, NOTES_KEY_PREFIX + id, pendingNotesSchema)] as const,
+  );
+  const store = createStore<NotesState>(() => ({
+    pending: Object.fromEntries(storedEntries),
+    mergedSessionIds: [],
+  }));
   const uploadingSessionIds = new Set<string>();
   let uploadTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -46,13 +62,27 @@ export function createNotesSync(storage: KeyValueStorage, uploadNotes: (sessionI
     } catch {
       isStorageFull = true;
     }
-    store.setState(({ pending }) => ({ pending: { ...pending, [sessionId]: notes && { ...notes, isStorageFull } } }));
+    store.setState(({ pending }) => ({
+      pending: { ...pending, [sessionId]: notes && { ...notes, isStorageFull } },
+    }));
   }
 
   function applyServerText(sessionId: string, uploadedText: string, serverText: string): void {
-    const localText = mergeNotes({ base: uploadedText, local: store.getState().pending[sessionId]?.localText ?? uploadedText, remote: serverText });
-    if (serverText !== uploadedText) store.setState(({ mergedSessionIds }) => ({ mergedSessionIds: [...mergedSessionIds, sessionId] }));
-    setPending(sessionId, localText === serverText ? undefined : { formatVersion: 1, baseText: serverText, localText, uploadedText: null });
+    const localText = mergeNotes({
+      base: uploadedText,
+      local: store.getState().pending[sessionId]?.localText ?? uploadedText,
+      remote: serverText,
+    });
+    if (serverText !== uploadedText)
+      store.setState(({ mergedSessionIds }) => ({
+        mergedSessionIds: [...mergedSessionIds, sessionId],
+      }));
+    setPending(
+      sessionId,
+      localText === serverText
+        ? undefined
+        : { formatVersion: 1, baseText: serverText, localText, uploadedText: null },
+    );
     if (localText !== serverText) scheduleUpload();
   }
 
@@ -61,11 +91,16 @@ export function createNotesSync(storage: KeyValueStorage, uploadNotes: (sessionI
     uploadingSessionIds.add(sessionId);
     setPending(sessionId, { ...notes, uploadedText });
     try {
-      applyServerText(sessionId, uploadedText, await uploadNotes(sessionId, { baseNotes: notes.baseText, notes: uploadedText }));
+      applyServerText(
+        sessionId,
+        uploadedText,
+        await uploadNotes(sessionId, { baseNotes: notes.baseText, notes: uploadedText }),
+      );
     } catch (error) {
       // Any other failure is retried at the next heartbeat.
       const current = store.getState().pending[sessionId];
-      if (isRefusal(error) && current) setPending(sessionId, { ...current, uploadedText: null, refusal: error.message });
+      if (isRefusal(error) && current)
+        setPending(sessionId, { ...current, uploadedText: null, refusal: error.message });
     } finally {
       uploadingSessionIds.delete(sessionId);
     }
@@ -87,7 +122,8 @@ export function createNotesSync(storage: KeyValueStorage, uploadNotes: (sessionI
     store,
     uploadPendingNotes,
     editNotes(session, localText) {
-      const { baseText = session.notes, uploadedText = null } = store.getState().pending[session.id] ?? {};
+      const { baseText = session.notes, uploadedText = null } =
+        store.getState().pending[session.id] ?? {};
       setPending(session.id, { formatVersion: 1, baseText, uploadedText, localText });
       scheduleUpload();
     },

@@ -26,7 +26,9 @@ export async function prefetchLists({ api, cache }: Fetcher): Promise<void> {
 
   let cursor: string | undefined;
   do {
-    const page = await api.sendRequest(clientsApi.listClients, { query: { cursor, limit: MAX_PAGE_SIZE } });
+    const page = await api.sendRequest(clientsApi.listClients, {
+      query: { cursor, limit: MAX_PAGE_SIZE },
+    });
     cache.storeChanges({ clients: page.items });
     cursor = page.nextCursor ?? undefined;
   } while (cursor && Object.keys(cache.readRecords("clients")).length < CACHE_LIMITS.clients);
@@ -36,7 +38,10 @@ export async function prefetchLists({ api, cache }: Fetcher): Promise<void> {
 export async function prefetchThreads({ api, cache }: Fetcher): Promise<void> {
   for (const { id, lastMessageAt } of listRecentConversations(cache, CACHE_LIMITS.threads)) {
     if (!lastMessageAt || cache.readThread(id).hasHistory) continue;
-    const page = await api.sendRequest(conversationsApi.getThreadPage, { id, query: { limit: CACHE_LIMITS.messagesPerThread } });
+    const page = await api.sendRequest(conversationsApi.getThreadPage, {
+      id,
+      query: { limit: CACHE_LIMITS.messagesPerThread },
+    });
     if (!cache.readThread(id).paging) cache.storeThreadPage(page);
   }
 }

@@ -37,7 +37,10 @@ export interface RecordCache {
   storeThreadPage(page: ThreadPage): void;
 }
 
-export function createRecordCache(queryClient: QueryClient, onMessageStored: (message: Message) => void): RecordCache {
+export function createRecordCache(
+  queryClient: QueryClient,
+  onMessageStored: (message: Message) => void,
+): RecordCache {
   function readRecords<Kind extends RecordKind>(kind: Kind): RecordMap<RecordOf<Kind>> {
     return queryClient.getQueryData(queryKeys.getRecordsKey(kind)) ?? {};
   }
@@ -50,16 +53,24 @@ export function createRecordCache(queryClient: QueryClient, onMessageStored: (me
     for (const conversationId of new Set(messages.map((message) => message.conversationId))) {
       const thread = readThread(conversationId);
       const ownMessages = messages.filter((message) => message.conversationId === conversationId);
-      queryClient.setQueryData(queryKeys.getThreadKey(conversationId), { ...thread, messages: mergeRecords(thread.messages, ownMessages) });
+      queryClient.setQueryData(queryKeys.getThreadKey(conversationId), {
+        ...thread,
+        messages: mergeRecords(thread.messages, ownMessages),
+      });
     }
     messages.forEach(onMessageStored);
-    if (messages.some((message) => message.sentAs === "mobile")) void queryClient.invalidateQueries({ queryKey: queryKeys.deviceTexts });
+    if (messages.some((message) => message.sentAs === "mobile"))
+      void queryClient.invalidateQueries({ queryKey: queryKeys.deviceTexts });
   }
 
   function storeChanges(changes: ChangeSet): void {
     for (const kind of RECORD_KINDS) {
       const records = changes[kind];
-      if (records?.length) queryClient.setQueryData(queryKeys.getRecordsKey(kind), mergeRecords(readRecords(kind), records));
+      if (records?.length)
+        queryClient.setQueryData(
+          queryKeys.getRecordsKey(kind),
+          mergeRecords(readRecords(kind), records),
+        );
     }
     if (changes.messages) storeMessages(changes.messages);
     if (changes.practices) void queryClient.invalidateQueries({ queryKey: queryKeys.membership });
@@ -70,9 +81,19 @@ export function createRecordCache(queryClient: QueryClient, onMessageStored: (me
     readThread,
     storeChanges,
     storeThreadPage({ items, nextCursor, calls, sessions, conversation, client }) {
-      storeChanges({ messages: items, calls, sessions, conversations: [conversation], clients: [client] });
+      storeChanges({
+        messages: items,
+        calls,
+        sessions,
+        conversations: [conversation],
+        clients: [client],
+      });
       const paging = { nextCursor, oldestCreatedAt: (nextCursor && items.at(-1)?.createdAt) ?? "" };
-      queryClient.setQueryData(queryKeys.getThreadKey(conversation.id), { ...readThread(conversation.id), paging, hasHistory: true });
+      queryClient.setQueryData(queryKeys.getThreadKey(conversation.id), {
+        ...readThread(conversation.id),
+        paging,
+        hasHistory: true,
+      });
     },
   };
 }

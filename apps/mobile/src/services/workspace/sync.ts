@@ -13,10 +13,13 @@ interface Sync {
 }
 
 /** Keeps the cache current: events first, and catch-up for whatever they missed. */
-export function createSync(workspace: Pick<Workspace, "api" | "cache" | "queryClient" | "typing">): Sync {
+export function createSync(
+  workspace: Pick<Workspace, "api" | "cache" | "queryClient" | "typing">,
+): Sync {
   const { api, cache, queryClient, typing } = workspace;
   const getRevision = (): number | null => queryClient.getQueryData<number>(REVISION_KEY) ?? null;
-  const setRevision = (revision: number): void => void queryClient.setQueryData(REVISION_KEY, revision);
+  const setRevision = (revision: number): void =>
+    void queryClient.setQueryData(REVISION_KEY, revision);
   const catchUp = createCatchUp({
     getRevision,
     setRevision,
@@ -34,8 +37,15 @@ export function createSync(workspace: Pick<Workspace, "api" | "cache" | "queryCl
     async handleHeartbeat(serverRevision) {
       await catchUp.observeHeartbeat(serverRevision);
       // As queries, the lists load once, and neither task overlaps itself.
-      await queryClient.prefetchQuery({ queryKey: ["prefetch", "lists"], queryFn: () => prefetchLists(workspace).then(() => true) });
-      await queryClient.prefetchQuery({ queryKey: ["prefetch", "threads"], queryFn: () => prefetchThreads(workspace).then(() => true), staleTime: 0 });
+      await queryClient.prefetchQuery({
+        queryKey: ["prefetch", "lists"],
+        queryFn: () => prefetchLists(workspace).then(() => true),
+      });
+      await queryClient.prefetchQuery({
+        queryKey: ["prefetch", "threads"],
+        queryFn: () => prefetchThreads(workspace).then(() => true),
+        staleTime: 0,
+      });
     },
 
     listenForChanges(connection) {
@@ -44,12 +54,22 @@ export function createSync(workspace: Pick<Workspace, "api" | "cache" | "queryCl
         const revision = getRevision();
         if (status === "online" && revision) setRevision(revision - 1);
       });
-      connection.addListener("practice:update", (practice) => storeEvent(practice.version, { practices: [practice] }));
-      connection.addListener("client:update", (client) => storeEvent(client.version, { clients: [client] }));
-      connection.addListener("conversation:update", (conversation) => storeEvent(conversation.version, { conversations: [conversation] }));
-      connection.addListener("session:update", (session) => storeEvent(session.version, { sessions: [session] }));
+      connection.addListener("practice:update", (practice) =>
+        storeEvent(practice.version, { practices: [practice] }),
+      );
+      connection.addListener("client:update", (client) =>
+        storeEvent(client.version, { clients: [client] }),
+      );
+      connection.addListener("conversation:update", (conversation) =>
+        storeEvent(conversation.version, { conversations: [conversation] }),
+      );
+      connection.addListener("session:update", (session) =>
+        storeEvent(session.version, { sessions: [session] }),
+      );
       connection.addListener("call:update", (call) => storeEvent(call.version, { calls: [call] }));
-      connection.addListener("message:status", (message) => storeEvent(message.version, { messages: [message] }));
+      connection.addListener("message:status", (message) =>
+        storeEvent(message.version, { messages: [message] }),
+      );
       connection.addListener("message:new", (message) => {
         storeEvent(message.version, { messages: [message] });
         typing.removeTypists(({ typistId }) => typistId === message.senderId);

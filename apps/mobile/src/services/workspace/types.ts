@@ -1,4 +1,5 @@
 import type { ApiClient } from "@longlead/shared/api/client";
+import type { Drafts } from "@longlead/shared/outbox/drafts";
 import type { Outbox } from "@longlead/shared/outbox/outbox";
 import type { Connection } from "@longlead/shared/realtime/connection";
 import type { StaffProtocol } from "@longlead/shared/realtime/events";
@@ -6,7 +7,6 @@ import type { TypingTracker } from "@longlead/shared/realtime/typing";
 import type { Membership } from "@longlead/shared/schemas/practices";
 import type { QueryClient } from "@tanstack/react-query";
 
-import type { Drafts } from "@longlead/shared/outbox/drafts";
 import type { LocalData } from "./localData";
 import type { NotesSync } from "./notesSync";
 import type { RecordCache } from "./recordCache";

@@ -1,6 +1,6 @@
+import { compareStrings } from "@longlead/shared/realtime/records";
 import type { Client } from "@longlead/shared/schemas/clients";
 import type { Page } from "@longlead/shared/schemas/common";
-import { compareStrings } from "@longlead/shared/realtime/records";
 import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
@@ -18,14 +18,24 @@ export interface PagedRecords<Item> {
 interface ListDefinition<Kind extends RecordKind> {
   kind: Kind;
   parameters: object;
-  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<RecordOf<Kind>> & { clients?: Client[] }>;
+  fetchPage: (
+    cursor: string | undefined,
+    signal: AbortSignal,
+  ) => Promise<Page<RecordOf<Kind>> & { clients?: Client[] }>;
   isMatch: (item: RecordOf<Kind>) => boolean;
   getSortKey: (item: RecordOf<Kind>) => string;
   isDescending: boolean;
 }
 
 /** Fetches pages into the cache, and derives the list from the cached records. */
-export function usePagedRecords<Kind extends RecordKind>({ kind, parameters, fetchPage, isMatch, getSortKey, isDescending }: ListDefinition<Kind>): PagedRecords<RecordOf<Kind>> {
+export function usePagedRecords<Kind extends RecordKind>({
+  kind,
+  parameters,
+  fetchPage,
+  isMatch,
+  getSortKey,
+  isDescending,
+}: ListDefinition<Kind>): PagedRecords<RecordOf<Kind>> {
   const { cache } = useWorkspace();
   const records = useRecords(kind);
   const isOffline = useIsOffline();
@@ -35,7 +45,10 @@ export function usePagedRecords<Kind extends RecordKind>({ kind, parameters, fet
     async queryFn({ pageParam, signal }) {
       const page = await fetchPage(pageParam, signal);
       cache.storeChanges({ clients: page.clients, [kind]: page.items });
-      return { nextCursor: page.nextCursor, lastItem: page.nextCursor ? page.items.at(-1) : undefined };
+      return {
+        nextCursor: page.nextCursor,
+        lastItem: page.nextCursor ? page.items.at(-1) : undefined,
+      };
     },
     getNextPageParam: (page) => page.nextCursor,
   });
@@ -43,7 +56,10 @@ export function usePagedRecords<Kind extends RecordKind>({ kind, parameters, fet
   // Cached records beyond the last loaded page would hide the gap before them.
   const lastLoadedItem = isOffline ? undefined : query.data?.pages.at(-1)?.lastItem;
   const items = useMemo(() => {
-    const toEntry = (item: RecordOf<Kind>): { item: RecordOf<Kind>; position: string } => ({ item, position: `${getSortKey(item)}\0${item.id}` });
+    const toEntry = (item: RecordOf<Kind>): { item: RecordOf<Kind>; position: string } => ({
+      item,
+      position: `${getSortKey(item)}\0${item.id}`,
+    });
     const direction = isDescending ? -1 : 1;
     const boundary = lastLoadedItem && toEntry(lastLoadedItem).position;
     return Object.values(records)

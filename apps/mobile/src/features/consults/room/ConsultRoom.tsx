@@ -1,7 +1,7 @@
 import { sessionsApi } from "@longlead/shared/api/sessions";
 import { createRoom } from "@longlead/shared/room/room";
 import { Redirect } from "expo-router";
-import { useEffect, useState, type ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { rtcPlatform } from "@/platform/rtc";
@@ -15,7 +15,14 @@ import { Preview } from "./Preview";
 export function ConsultRoom(props: ConsultProps): ReactElement {
   const sessionId = props.session.id;
   const { api, connection } = useWorkspace();
-  const [room] = useState(() => createRoom({ sessionId, connection, platform: rtcPlatform, requestAdmission: () => api.sendRequest(sessionsApi.joinSession, { id: sessionId }) }));
+  const [room] = useState(() =>
+    createRoom({
+      sessionId,
+      connection,
+      platform: rtcPlatform,
+      requestAdmission: () => api.sendRequest(sessionsApi.joinSession, { id: sessionId }),
+    }),
+  );
   const phase = useStore(room.store, (state) => state.phase);
   const closeError = useStore(room.store, (state) => state.closeError);
 
@@ -30,5 +37,9 @@ export function ConsultRoom(props: ConsultProps): ReactElement {
   }, [closeError]);
 
   if (phase === "closed") return <Redirect href={`/video/${sessionId}`} />;
-  return phase === "joined" ? <InCall {...props} room={room} /> : <Preview {...props} room={room} />;
+  return phase === "joined" ? (
+    <InCall {...props} room={room} />
+  ) : (
+    <Preview {...props} room={room} />
+  );
 }

@@ -1,6 +1,10 @@
 import { sessionsApi } from "@longlead/shared/api/sessions";
 import { SECOND_MS } from "@longlead/shared/durations";
-import { canChangeSession, getJoinBlocker, isSessionOpen } from "@longlead/shared/rules/sessionState";
+import {
+  canChangeSession,
+  getJoinBlocker,
+  isSessionOpen,
+} from "@longlead/shared/rules/sessionState";
 import type { Session } from "@longlead/shared/schemas/sessions";
 import { Redirect, Stack, useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
@@ -24,11 +28,29 @@ function TooEarly({ session }: { session: Session }): ReactElement {
   const { member } = useMembership();
   const { formatMoment } = useTimeFormat();
   const { runAction, isPending } = useAction(async () => {
-    cache.storeChanges({ sessions: [await api.sendRequest(sessionsApi.updateSession, { id: session.id, body: { scheduledAt: "now" } })] });
+    cache.storeChanges({
+      sessions: [
+        await api.sendRequest(sessionsApi.updateSession, {
+          id: session.id,
+          body: { scheduledAt: "now" },
+        }),
+      ],
+    });
   });
   return (
-    <EmptyState icon="clock-outline" title={formatMoment(session.scheduledAt)} text={t("consult.tooEarly")}>
-      {canChangeSession(session, member) && <Button label={t("consult.startNow")} variant="accent" isBusy={isPending} onPress={runAction} />}
+    <EmptyState
+      icon="clock-outline"
+      title={formatMoment(session.scheduledAt)}
+      text={t("consult.tooEarly")}
+    >
+      {canChangeSession(session, member) && (
+        <Button
+          label={t("consult.startNow")}
+          variant="accent"
+          isBusy={isPending}
+          onPress={runAction}
+        />
+      )}
     </EmptyState>
   );
 }
@@ -42,11 +64,29 @@ export function ConsultScreen({ sessionId }: { sessionId: string }): ReactElemen
 
   if (session && !isSessionOpen(session)) return <Redirect href={`/video/${sessionId}`} />;
   const pet = client?.pets.find(({ id }) => id === session?.petId);
-  if (!session || !client || !pet) return <LoadingScreen title={t("video.consult")} parentHref="/video" query={session ? clientQuery : sessionQuery} />;
+  if (!session || !client || !pet)
+    return (
+      <LoadingScreen
+        title={t("video.consult")}
+        parentHref="/video"
+        query={session ? clientQuery : sessionQuery}
+      />
+    );
 
   const isTooEarly = getJoinBlocker(session, pet.vcpr !== null, now) === "session_not_open";
   if (!pet.vcpr || isTooEarly) {
-    return <Screen header={<ScreenHeader title={t("video.consultFor", { pet: pet.name })} parentHref={`/video/${sessionId}`} />}>{pet.vcpr ? <TooEarly session={session} /> : <RelationshipGate pet={pet} />}</Screen>;
+    return (
+      <Screen
+        header={
+          <ScreenHeader
+            title={t("video.consultFor", { pet: pet.name })}
+            parentHref={`/video/${sessionId}`}
+          />
+        }
+      >
+        {pet.vcpr ? <TooEarly session={session} /> : <RelationshipGate pet={pet} />}
+      </Screen>
+    );
   }
   return (
     <>

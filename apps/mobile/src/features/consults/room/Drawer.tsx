@@ -23,17 +23,24 @@ import type { ConsultProps } from "./consultProps";
 
 export type DrawerName = "notes" | "chat";
 
-const SNAP_POINTS = ["68%"];
+export const SHEET_HEIGHT_PERCENT = 70;
+const SNAP_POINTS = [`${SHEET_HEIGHT_PERCENT}%`];
 
 function NotesPanel({ session, pet }: ConsultProps): ReactElement {
   const { hasRail } = useLayout();
   const { now, timezone } = useTimeFormat();
-  const lastConsult = useSessions("past", session.clientId).items.find(({ petId, notes }) => petId === pet.id && notes);
+  const lastConsult = useSessions("past", session.clientId).items.find(
+    ({ petId, notes }) => petId === pet.id && notes,
+  );
   return (
     <View className="flex-1 gap-3 px-5 pb-5">
       {hasRail && (
         <View className="flex-row">
-          <Summary icon={SPECIES_ICONS[pet.species]} title={pet.name} detail={describePet(pet, now)} />
+          <Summary
+            icon={SPECIES_ICONS[pet.species]}
+            title={pet.name}
+            detail={describePet(pet, now)}
+          />
         </View>
       )}
       <NotesEditor session={session} />
@@ -56,20 +63,34 @@ function ChatPanel({ client }: ConsultProps): ReactElement {
   const conversation = useCachedRecord("conversations", client.conversationId);
   return (
     <View className="flex-1 bg-ground">
-      {conversation ? <Timeline conversation={conversation} isMessagesOnly /> : <LoadStatus query={query} />}
+      {conversation ? (
+        <Timeline conversation={conversation} isMessagesOnly />
+      ) : (
+        <LoadStatus query={query} />
+      )}
       <Composer client={client} isInConsult />
     </View>
   );
 }
 
 /** A side pane on a tablet, and a sheet on a phone. */
-export function Drawer({ name, onClose, ...consult }: ConsultProps & { name: DrawerName; onClose: () => void }): ReactElement {
+export function Drawer({
+  name,
+  onClose,
+  ...consult
+}: ConsultProps & { name: DrawerName; onClose: () => void }): ReactElement {
   const colors = useColors();
   const { hasRail } = useLayout();
   const content = (
     <View className="flex-1">
       <View className="flex-row items-center gap-2 py-2.5 pl-5 pr-2">
-        <Text variant="title" role="heading" aria-level={2} className="grow" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={2}
+          className="grow"
+          maxFontSizeMultiplier={1.3}
+        >
           {name === "notes" ? t("notes.title") : t("clients.chat")}
         </Text>
         {name === "notes" && <NotesStatus session={consult.session} />}

@@ -28,15 +28,35 @@ function PeerTile({ peer }: { peer: RemotePeer }): ReactElement {
   return (
     <View className="flex-1">
       {/* In a browser the surface also plays the sound, so it stays while the camera is off. */}
-      {peer.stream && <VideoSurface stream={peer.stream} isLocal={false} label={t("consult.videoOf", { name: peer.name })} />}
+      {peer.stream && (
+        <VideoSurface
+          stream={peer.stream}
+          isLocal={false}
+          label={t("consult.videoOf", { name: peer.name })}
+        />
+      )}
       {!peer.videoEnabled && <Placeholder icon="video-off-outline" text={t("consult.cameraOff")} />}
-      <View className="m-3 flex-row">{peer.audioEnabled ? <Tag label={peer.name} /> : <Tag tone="caution" icon="microphone-off" label={t("consult.peerMuted", { name: peer.name })} />}</View>
+      <View className="m-3 flex-row">
+        {peer.audioEnabled ? (
+          <Tag label={peer.name} />
+        ) : (
+          <Tag
+            tone="caution"
+            icon="microphone-off"
+            label={t("consult.peerMuted", { name: peer.name })}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 /** The client fills the pane, and colleagues share a strip above. */
-export function RemoteTiles({ room, client, pet }: Omit<ConsultProps, "session"> & { room: Room }): ReactElement {
+export function RemoteTiles({
+  room,
+  client,
+  pet,
+}: Omit<ConsultProps, "session"> & { room: Room }): ReactElement {
   const peers = useStore(room.store, (state) => state.peers);
   const clientPeer = peers.find(({ type }) => type === "client");
   const colleagues = peers.filter(({ type }) => type === "member");
@@ -49,7 +69,16 @@ export function RemoteTiles({ room, client, pet }: Omit<ConsultProps, "session">
           ))}
         </View>
       )}
-      <View className="flex-1">{clientPeer ? <PeerTile peer={clientPeer} /> : <Placeholder icon={SPECIES_ICONS[pet.species]} text={t("consult.waitingForClient", { name: client.firstName })} />}</View>
+      <View className="flex-1">
+        {clientPeer ? (
+          <PeerTile peer={clientPeer} />
+        ) : (
+          <Placeholder
+            icon={SPECIES_ICONS[pet.species]}
+            text={t("consult.waitingForClient", { name: client.firstName })}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -7,12 +7,25 @@ import { Icon } from "@/components/ui/Icon";
 import { t } from "@/i18n";
 import { VideoSurface } from "@/platform/VideoSurface";
 
-export function SelfView({ media, className }: { media: LocalMedia; className: string }): ReactElement {
+export function SelfView({
+  media,
+  className,
+}: {
+  media: LocalMedia;
+  className: string;
+}): ReactElement {
   const state = useStore(media.store);
   return (
-    <View className={`items-center justify-center overflow-hidden rounded-bubble bg-stageControl ${className}`}>
+    <View
+      className={`items-center justify-center overflow-hidden rounded-bubble bg-stageControl ${className}`}
+    >
       {state.stream && isSendingVideo(state) ? (
-        <VideoSurface stream={state.stream} isLocal isMirrored={state.facingMode === "user"} label={t("consult.selfView")} />
+        <VideoSurface
+          stream={state.stream}
+          isLocal
+          isMirrored={state.facingMode === "user"}
+          label={t("consult.selfView")}
+        />
       ) : (
         <Icon name="video-off-outline" size={32} color="onPrimary" />
       )}

@@ -20,10 +20,26 @@ export function useMediaControls(media: LocalMedia): CallControl[] {
   return [
     state.audioEnabled
       ? { label: t("consult.mute"), icon: "microphone-outline", onPress: media.toggleAudio }
-      : { label: t("consult.unmute"), icon: "microphone-off", onPress: media.toggleAudio, isActive: true },
+      : {
+          label: t("consult.unmute"),
+          icon: "microphone-off",
+          onPress: media.toggleAudio,
+          isActive: true,
+        },
     hasPicture
       ? { label: t("consult.cameraOn"), icon: "video-outline", onPress: media.toggleVideo }
-      : { label: t("consult.cameraOff"), icon: "video-off-outline", onPress: media.toggleVideo, isActive: true, isDisabled: state.camera !== "ready" },
-    { label: t("consult.flip"), icon: "camera-flip-outline", onPress: flip.runAction, isDisabled: !hasPicture },
+      : {
+          label: t("consult.cameraOff"),
+          icon: "video-off-outline",
+          onPress: media.toggleVideo,
+          isActive: true,
+          isDisabled: state.camera !== "ready",
+        },
+    {
+      label: t("consult.flip"),
+      icon: "camera-flip-outline",
+      onPress: flip.runAction,
+      isDisabled: !hasPicture,
+    },
   ];
 }

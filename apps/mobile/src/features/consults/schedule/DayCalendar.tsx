@@ -1,7 +1,7 @@
 import { addMonths } from "date-fns/addMonths";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { useState, type ComponentProps, type ReactElement } from "react";
+import { type ComponentProps, type ReactElement, useState } from "react";
 import { Pressable, View } from "react-native";
 import { Calendar, type CalendarProps } from "react-native-calendars";
 
@@ -26,7 +26,11 @@ function Day({ date, state, marking, onPress }: DayProps): ReactElement | null {
       onPress={() => onPress?.(date)}
       className={`h-11 w-full items-center justify-center rounded-field active:opacity-70 ${marking?.selected ? "bg-primary" : "bg-card"} ${isDisabled ? "opacity-35" : ""}`}
     >
-      <Text variant="strong" color={marking?.selected ? "onPrimary" : "ink"} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="strong"
+        color={marking?.selected ? "onPrimary" : "ink"}
+        maxFontSizeMultiplier={1.3}
+      >
         {date.day}
       </Text>
     </Pressable>
@@ -39,7 +43,12 @@ function WeekdayNames(): ReactElement {
       {t("schedule.weekdays")
         .split(" ")
         .map((name) => (
-          <Text key={name} variant="meta" className="flex-1 text-center" maxFontSizeMultiplier={1.2}>
+          <Text
+            key={name}
+            variant="meta"
+            className="flex-1 text-center"
+            maxFontSizeMultiplier={1.2}
+          >
             {name}
           </Text>
         ))}
@@ -48,19 +57,47 @@ function WeekdayNames(): ReactElement {
 }
 
 /** Dates are `yyyy-MM-dd` in the practice's time zone. */
-export function DayCalendar({ date, today, onSelect }: { date: string; today: string; onSelect: (date: string) => void }): ReactElement {
+export function DayCalendar({
+  date,
+  today,
+  onSelect,
+}: {
+  date: string;
+  today: string;
+  onSelect: (date: string) => void;
+}): ReactElement {
   const [visibleMonth, setVisibleMonth] = useState(() => parseISO(date));
   const monthStart = format(visibleMonth, "yyyy-MM-01");
   return (
     <View>
       <View className="flex-row items-center justify-between">
-        <IconButton icon="chevron-left" variant="plain" label={t("schedule.previousMonth")} isDisabled={monthStart <= today} onPress={() => setVisibleMonth(addMonths(visibleMonth, -1))} />
+        <IconButton
+          icon="chevron-left"
+          variant="plain"
+          label={t("schedule.previousMonth")}
+          isDisabled={monthStart <= today}
+          onPress={() => setVisibleMonth(addMonths(visibleMonth, -1))}
+        />
         <Text variant="row" aria-live="polite" maxFontSizeMultiplier={1.3}>
           {format(visibleMonth, "MMMM yyyy")}
         </Text>
-        <IconButton icon="chevron-right" variant="plain" label={t("schedule.nextMonth")} onPress={() => setVisibleMonth(addMonths(visibleMonth, 1))} />
+        <IconButton
+          icon="chevron-right"
+          variant="plain"
+          label={t("schedule.nextMonth")}
+          onPress={() => setVisibleMonth(addMonths(visibleMonth, 1))}
+        />
       </View>
-      <Calendar initialDate={monthStart} minDate={today} markedDates={{ [date]: { selected: true } }} onDayPress={({ dateString }) => onSelect(dateString)} hideExtraDays customHeader={WeekdayNames} dayComponent={Day} theme={CALENDAR_THEME} />
+      <Calendar
+        initialDate={monthStart}
+        minDate={today}
+        markedDates={{ [date]: { selected: true } }}
+        onDayPress={({ dateString }) => onSelect(dateString)}
+        hideExtraDays
+        customHeader={WeekdayNames}
+        dayComponent={Day}
+        theme={CALENDAR_THEME}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { Client } from "@longlead/shared/schemas/clients";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useController, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
 
@@ -20,7 +20,13 @@ import { UnconfirmedPetNotice } from "../UnconfirmedPetNotice";
 import { getOnlyPetId, type ScheduleValues } from "./scheduleFormSchema";
 
 /** `isFixed` applies when rescheduling, which changes neither the client nor the pet. */
-export function PatientFields({ form: { control }, isFixed }: { form: UseFormReturn<ScheduleValues>; isFixed: boolean }): ReactElement {
+export function PatientFields({
+  form: { control },
+  isFixed,
+}: {
+  form: UseFormReturn<ScheduleValues>;
+  isFixed: boolean;
+}): ReactElement {
   const { practice } = useMembership();
   const clientId = useController({ control, name: "clientId" });
   const petId = useController({ control, name: "petId" });
@@ -37,14 +43,38 @@ export function PatientFields({ form: { control }, isFixed }: { form: UseFormRet
     <Card>
       <View className="flex-row flex-wrap items-center gap-2">
         {client && <Summary {...describeClient(client, practice.country)} detail={undefined} />}
-        {!isFixed && <Button label={client ? t("common.change") : t("schedule.chooseClient")} variant="neutral" onPress={() => setIsPickerOpen(true)} />}
+        {!isFixed && (
+          <Button
+            label={client ? t("common.change") : t("schedule.chooseClient")}
+            variant="neutral"
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
       </View>
       <FieldError message={clientId.fieldState.error?.message} />
       {client && pets.length === 0 && <Notice text={t("video.needsPet")} />}
-      {pets.length > 0 && <ChoiceField label={t("record.pet")} choices={pets.map(({ id, name, species }) => ({ value: id, label: name, icon: SPECIES_ICONS[species] }))} value={petId.field.value} onChange={petId.field.onChange} error={petId.fieldState.error?.message} />}
+      {pets.length > 0 && (
+        <ChoiceField
+          label={t("record.pet")}
+          choices={pets.map(({ id, name, species }) => ({
+            value: id,
+            label: name,
+            icon: SPECIES_ICONS[species],
+          }))}
+          value={petId.field.value}
+          onChange={petId.field.onChange}
+          error={petId.fieldState.error?.message}
+        />
+      )}
       <UnconfirmedPetNotice pet={pets.find(({ id }) => id === petId.field.value)} />
       {client && <Text variant="meta">{describeClientNotice(client, practice)}</Text>}
-      {isPickerOpen && <ClientPicker title={t("schedule.chooseClient")} onPick={pickClient} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <ClientPicker
+          title={t("schedule.chooseClient")}
+          onPick={pickClient}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -2,9 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { sessionsApi } from "@longlead/shared/api/sessions";
 import { formatFullDateTime } from "@longlead/shared/format/time";
 import type { Client } from "@longlead/shared/schemas/clients";
-import { SESSION_DURATIONS_MIN, type Session } from "@longlead/shared/schemas/sessions";
+import { type Session, SESSION_DURATIONS_MIN } from "@longlead/shared/schemas/sessions";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { ChoiceField } from "@/components/forms/ChoiceGroup";
@@ -24,18 +24,32 @@ import { PatientFields } from "./PatientFields";
 import { getScheduleValues, scheduleFormSchema, type ScheduleValues } from "./scheduleFormSchema";
 import { TimeFields } from "./TimeFields";
 
-export function ScheduleForm({ session, initialClient }: { session?: Session; initialClient?: Client }): ReactElement {
+export function ScheduleForm({
+  session,
+  initialClient,
+}: {
+  session?: Session;
+  initialClient?: Client;
+}): ReactElement {
   const { api, cache } = useWorkspace();
   const membership = useMembership();
   const runWithRequestId = useRequestId();
   const [defaultValues] = useState(() => getScheduleValues(session, initialClient, membership));
-  const form = useForm<ScheduleValues>({ defaultValues, resolver: zodResolver(scheduleFormSchema) });
-  const [scheduledAt, durationMin, hostId, clientId] = useWatch({ control: form.control, name: ["scheduledAt", "durationMin", "hostId", "clientId"] });
+  const form = useForm<ScheduleValues>({
+    defaultValues,
+    resolver: zodResolver(scheduleFormSchema),
+  });
+  const [scheduledAt, durationMin, hostId, clientId] = useWatch({
+    control: form.control,
+    name: ["scheduledAt", "durationMin", "hostId", "clientId"],
+  });
 
   const { submitForm, isSubmitting } = useSubmit(form, async (body) => {
     const saved = session
       ? await api.sendRequest(sessionsApi.updateSession, { id: session.id, body })
-      : await runWithRequestId(JSON.stringify(body), (id) => api.sendRequest(sessionsApi.createSession, { body: { ...body, id } }));
+      : await runWithRequestId(JSON.stringify(body), (id) =>
+          api.sendRequest(sessionsApi.createSession, { body: { ...body, id } }),
+        );
     cache.storeChanges({ sessions: [saved] });
     router.dismissTo(`/video/${saved.id}`);
   });
@@ -44,27 +58,56 @@ export function ScheduleForm({ session, initialClient }: { session?: Session; in
 
   return (
     <Screen
-      header={<ScreenHeader title={session ? t("schedule.reschedule") : t("schedule.title")} parentHref="/video" />}
+      header={
+        <ScreenHeader
+          title={session ? t("schedule.reschedule") : t("schedule.title")}
+          parentHref="/video"
+        />
+      }
       footer={
         <>
-          {firstError !== undefined && <Notice tone="danger" title={t("common.notSaved")} text={firstError} />}
+          {firstError !== undefined && (
+            <Notice tone="danger" title={t("common.notSaved")} text={firstError} />
+          )}
           {scheduledAt !== "" && (
             <>
-              <ClashNotice booking={{ id: session?.id, scheduledAt, durationMin, hostId, clientId }} />
+              <ClashNotice
+                booking={{ id: session?.id, scheduledAt, durationMin, hostId, clientId }}
+              />
               <Text variant="label" className="text-center">
                 {formatFullDateTime(scheduledAt, membership.practice.timezone)}
               </Text>
             </>
           )}
-          <Button label={session ? t("common.save") : t("schedule.submit")} isBusy={isSubmitting} onPress={submitForm} />
+          <Button
+            label={session ? t("common.save") : t("schedule.submit")}
+            isBusy={isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >
       <PatientFields form={form} isFixed={session !== undefined} />
       <TimeFields form={form} />
       <Card>
-        <ChoiceField label={t("record.duration")} choices={SESSION_DURATIONS_MIN.map((minutes) => ({ value: minutes, label: t("common.minutes", { minutes }) }))} value={durationMin} onChange={(value) => form.setValue("durationMin", value)} />
-        <ChoiceField label={t("schedule.host")} choices={membership.colleagues.map(({ id, displayName }) => ({ value: id, label: displayName }))} value={hostId} onChange={(value) => form.setValue("hostId", value)} />
+        <ChoiceField
+          label={t("record.duration")}
+          choices={SESSION_DURATIONS_MIN.map((minutes) => ({
+            value: minutes,
+            label: t("common.minutes", { minutes }),
+          }))}
+          value={durationMin}
+          onChange={(value) => form.setValue("durationMin", value)}
+        />
+        <ChoiceField
+          label={t("schedule.host")}
+          choices={membership.colleagues.map(({ id, displayName }) => ({
+            value: id,
+            label: displayName,
+          }))}
+          value={hostId}
+          onChange={(value) => form.setValue("hostId", value)}
+        />
       </Card>
     </Screen>
   );

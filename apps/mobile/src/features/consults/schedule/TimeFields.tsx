@@ -1,5 +1,10 @@
-import { formatTime, formatZoneName, listTimeSlots, toLocalDateTime } from "@longlead/shared/format/time";
-import { useMemo, useState, type ReactElement } from "react";
+import {
+  formatTime,
+  formatZoneName,
+  listTimeSlots,
+  toLocalDateTime,
+} from "@longlead/shared/format/time";
+import { type ReactElement, useMemo, useState } from "react";
 import { useController, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
 
@@ -21,11 +26,17 @@ function getDayPart(localTime: string): DayPart {
   return localTime < "17:00" ? "afternoon" : "evening";
 }
 
-export function TimeFields({ form: { control, setValue } }: { form: UseFormReturn<ScheduleValues> }): ReactElement {
+export function TimeFields({
+  form: { control, setValue },
+}: {
+  form: UseFormReturn<ScheduleValues>;
+}): ReactElement {
   const { now, timezone } = useTimeFormat();
   const date = useController({ control, name: "date" }).field;
   const scheduledAt = useController({ control, name: "scheduledAt" });
-  const [dayPart, setDayPart] = useState(() => getDayPart(toLocalDateTime(scheduledAt.field.value || now, timezone).time));
+  const [dayPart, setDayPart] = useState(() =>
+    getDayPart(toLocalDateTime(scheduledAt.field.value || now, timezone).time),
+  );
 
   const slots = useMemo(() => listTimeSlots(date.value, timezone), [date.value, timezone]);
   const timeChoices = slots
@@ -39,12 +50,27 @@ export function TimeFields({ form: { control, setValue } }: { form: UseFormRetur
 
   return (
     <Card className="flex-row flex-wrap">
-      <View className="shrink grow basis-72">
-        <DayCalendar date={date.value} today={toLocalDateTime(now, timezone).date} onSelect={selectDate} />
+      <View className="shrink grow basis-[280px]">
+        <DayCalendar
+          date={date.value}
+          today={toLocalDateTime(now, timezone).date}
+          onSelect={selectDate}
+        />
       </View>
-      <View className="shrink grow basis-72 gap-3">
-        <ChoiceGroup label={t("schedule.dayPart")} choices={DAY_PARTS.map((value) => ({ value, label: t(`schedule.dayParts.${value}`) }))} value={dayPart} onChange={setDayPart} />
-        <ChoiceField label={t("schedule.startTime", { zone: formatZoneName(timezone) })} choices={timeChoices} value={scheduledAt.field.value} onChange={scheduledAt.field.onChange} error={scheduledAt.fieldState.error?.message} />
+      <View className="shrink grow basis-[336px] gap-3">
+        <ChoiceGroup
+          label={t("schedule.dayPart")}
+          choices={DAY_PARTS.map((value) => ({ value, label: t(`schedule.dayParts.${value}`) }))}
+          value={dayPart}
+          onChange={setDayPart}
+        />
+        <ChoiceField
+          label={t("schedule.startTime", { zone: formatZoneName(timezone) })}
+          choices={timeChoices}
+          value={scheduledAt.field.value}
+          onChange={scheduledAt.field.onChange}
+          error={scheduledAt.fieldState.error?.message}
+        />
         {timeChoices.length === 0 && <Text color="quiet">{t("schedule.noTimesLeft")}</Text>}
       </View>
     </Card>

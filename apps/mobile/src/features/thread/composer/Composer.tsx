@@ -1,9 +1,14 @@
-import { hasPhoneNumber, resolveMessageRoute, type MessageRoute } from "@longlead/shared/rules/identity";
+import type { Draft } from "@longlead/shared/outbox/drafts";
+import {
+  hasPhoneNumber,
+  type MessageRoute,
+  resolveMessageRoute,
+} from "@longlead/shared/rules/identity";
 import { getBodyLengthError } from "@longlead/shared/rules/messageState";
 import type { Client } from "@longlead/shared/schemas/clients";
 import type { Practice } from "@longlead/shared/schemas/practices";
 import { memo, type ReactElement } from "react";
-import { View, type TextInputKeyPressEvent } from "react-native";
+import { type TextInputKeyPressEvent, View } from "react-native";
 
 import { Input } from "@/components/forms/TextField";
 import { ScreenFooter } from "@/components/layout/Screen";
@@ -14,7 +19,6 @@ import { PhotoThumbnail } from "@/features/media/PhotoThumbnail";
 import { VoicePlayer } from "@/features/media/VoicePlayer";
 import { t } from "@/i18n";
 import { useAction } from "@/services/useAction";
-import type { Draft } from "@longlead/shared/outbox/drafts";
 import { useMembership, useWorkspace } from "@/services/workspace/hooks";
 
 import { pickPhoto } from "./pickPhoto";
@@ -24,24 +28,33 @@ import { useDraft } from "./useDraft";
 import { useSendDraft } from "./useSendDraft";
 import { useVoiceRecorder } from "./useVoiceRecorder";
 
-/** A longer name would wrap the placeholder on a phone. */
-const MAX_PLACEHOLDER_NAME_LENGTH = 8;
-
 interface ComposerProps {
   client: Client;
   /** A consult owns the camera and the microphone. */
   isInConsult?: boolean;
 }
 
-function getSendBlocker(client: Client, practice: Practice, route: MessageRoute, draft: Draft): string | null {
-  if (route.channel === "sms" && client.optOutKeyword) return t("composer.optedOut", { keyword: client.optOutKeyword });
-  if (draft.attachment && route.sentAs === "practice" && !practice.supportsMms) return t("composer.mmsUnsupported");
+function getSendBlocker(
+  client: Client,
+  practice: Practice,
+  route: MessageRoute,
+  draft: Draft,
+): string | null {
+  if (route.channel === "sms" && client.optOutKeyword)
+    return t("composer.optedOut", { keyword: client.optOutKeyword });
+  if (draft.attachment && route.sentAs === "practice" && !practice.supportsMms)
+    return t("composer.mmsUnsupported");
   return getBodyLengthError(draft.body.trim(), route.channel);
 }
 
-function getPlaceholder(client: Client, route: MessageRoute, draft: Draft): string {
+function getPlaceholder(
+  client: Client,
+  route: MessageRoute,
+  draft: Draft,
+  hasRoomForName: boolean,
+): string {
   if (draft.attachment) return t("composer.caption");
-  const name = client.isUnknown || client.firstName.length > MAX_PLACEHOLDER_NAME_LENGTH ? "" : client.firstName;
+  const name = hasRoomForName && !client.isUnknown ? client.firstName : "";
   return t(`composer.placeholder.${route.channel}`, { name }).trim();
 }
 
@@ -72,7 +85,11 @@ function DraftComposer({ client, isInConsult }: ComposerProps): ReactElement {
 
   function editBody(text: string): void {
     updateDraft({ body: text });
-    if (typing.claimReport()) connection.emitEvent("typing", { conversationId: client.conversationId, isAppChat: route.channel === "app" });
+    if (typing.claimReport())
+      connection.emitEvent("typing", {
+        conversationId: client.conversationId,
+        isAppChat: route.channel === "app",
+      });
   }
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
@@ -84,25 +101,65 @@ function DraftComposer({ client, isInConsult }: ComposerProps): ReactElement {
   return (
     <ScreenFooter>
       {blocker !== null && <Notice tone="danger" text={blocker} />}
-      {route.channel === "app" && client.optOutKeyword !== null && <Notice text={t("composer.optedOutOfTexts", { keyword: client.optOutKeyword })} />}
+      {route.channel === "app" && client.optOutKeyword !== null && (
+        <Notice text={t("composer.optedOutOfTexts", { keyword: client.optOutKeyword })} />
+      )}
       {attachment && (
         <View className="flex-row items-center gap-2">
           <View className="shrink overflow-hidden rounded-field border border-hairline">
-            {attachment.mediaType === "image" ? <PhotoThumbnail source={attachment} width={96} /> : <VoicePlayer source={attachment} />}
+            {attachment.mediaType === "image" ? (
+              <PhotoThumbnail source={attachment} width={96} />
+            ) : (
+              <VoicePlayer source={attachment} />
+            )}
           </View>
-          <IconButton icon="close" variant="plain" label={t("composer.removeAttachment")} onPress={removal.runAction} />
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={t("composer.removeAttachment")}
+            onPress={removal.runAction}
+          />
         </View>
       )}
-      <RouteBar route={route} bodyLength={body.trim().length} onSwitchChannel={client.companionLinked ? (preferredChannel) => updateDraft({ preferredChannel }) : undefined} />
+      <RouteBar
+        route={route}
+        bodyLength={body.trim().length}
+        onSwitchChannel={
+          client.companionLinked
+            ? (preferredChannel) => updateDraft({ preferredChannel })
+            : undefined
+        }
+      />
       <View className="flex-row items-end gap-2">
         {!isRecording && (
           <>
-            <IconButton icon="image-outline" label={t("composer.addPhoto")} isDisabled={attachment !== null} onPress={photoPicker.runAction} />
-            <Input label={t("composer.label")} placeholder={getPlaceholder(client, route, draft)} multiline value={body} onChangeText={editBody} onKeyPress={sendOnEnter} className="max-h-32 flex-1 web:[field-sizing:content]" />
+            <IconButton
+              icon="image-outline"
+              label={t("composer.addPhoto")}
+              isDisabled={attachment !== null}
+              onPress={photoPicker.runAction}
+            />
+            <Input
+              label={t("composer.label")}
+              placeholder={getPlaceholder(client, route, draft, hasRail)}
+              multiline
+              value={body}
+              onChangeText={editBody}
+              onKeyPress={sendOnEnter}
+              className="max-h-32 flex-1 web:[field-sizing:content]"
+            />
           </>
         )}
         {!isInConsult && <RecordControl recorder={recorder} isDisabled={attachment !== null} />}
-        {!isRecording && <IconButton icon="send-outline" variant="accent" label={t("composer.send")} isDisabled={!canSend} onPress={sendDraft} />}
+        {!isRecording && (
+          <IconButton
+            icon="send-outline"
+            variant="accent"
+            label={t("composer.send")}
+            isDisabled={!canSend}
+            onPress={sendDraft}
+          />
+        )}
       </View>
     </ScreenFooter>
   );
@@ -113,7 +170,11 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactEleme
   if (!client.deletedAt && hasPhoneNumber(client)) return <DraftComposer {...props} />;
   return (
     <ScreenFooter>
-      <Notice tone="neutral" icon="lock-outline" text={client.deletedAt ? t("thread.archived") : t("thread.noReplyNumber")} />
+      <Notice
+        tone="neutral"
+        icon="lock-outline"
+        text={client.deletedAt ? t("thread.archived") : t("thread.noReplyNumber")}
+      />
     </ScreenFooter>
   );
 });

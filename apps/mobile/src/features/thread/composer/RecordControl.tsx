@@ -1,6 +1,6 @@
 import { formatTimer } from "@longlead/shared/format/time";
-import { useRef, useState, type ReactElement } from "react";
-import { View, type GestureResponderEvent } from "react-native";
+import { type ReactElement, useRef, useState } from "react";
+import { type GestureResponderEvent, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Meter } from "@/components/ui/Meter";
@@ -15,7 +15,13 @@ const CANCEL_DISTANCE = 80;
 const RETENTION_OFFSET = 2000;
 
 /** Hold to record and slide left to cancel, or tap to start and tap again to stop. */
-export function RecordControl({ recorder: { progress, startRecording, stopRecording }, isDisabled }: { recorder: VoiceRecorder; isDisabled: boolean }): ReactElement {
+export function RecordControl({
+  recorder: { progress, startRecording, stopRecording },
+  isDisabled,
+}: {
+  recorder: VoiceRecorder;
+  isDisabled: boolean;
+}): ReactElement {
   const pressStartXRef = useRef(0);
   const [isHolding, setIsHolding] = useState(false);
 
@@ -33,7 +39,14 @@ export function RecordControl({ recorder: { progress, startRecording, stopRecord
     <>
       {progress && (
         <View className="flex-1 flex-row items-center gap-3">
-          {!isHolding && <IconButton icon="trash-can-outline" variant="dangerTinted" label={t("composer.cancelRecording")} onPress={() => stopRecording("discard")} />}
+          {!isHolding && (
+            <IconButton
+              icon="trash-can-outline"
+              variant="dangerTinted"
+              label={t("composer.cancelRecording")}
+              onPress={() => stopRecording("discard")}
+            />
+          )}
           <Text variant="strong" color="danger" role="timer" className="py-3">
             {formatTimer(progress.elapsedSec)}
           </Text>

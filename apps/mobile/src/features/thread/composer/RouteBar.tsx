@@ -24,9 +24,18 @@ export function RouteBar({ route, bodyLength, onSwitchChannel }: RouteBarProps):
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       <Tag {...describeRoute(route, practice)} />
-      {onSwitchChannel && <TextButton label={t(`composer.switchTo.${otherChannel}`)} onPress={() => onSwitchChannel(otherChannel)} />}
+      {onSwitchChannel && (
+        <TextButton
+          label={t(`composer.switchTo.${otherChannel}`)}
+          onPress={() => onSwitchChannel(otherChannel)}
+        />
+      )}
       {route.channel === "sms" && (
-        <Text variant="meta" color={bodyLength > MAX_SMS_LENGTH ? "danger" : "quiet"} className="ml-auto">
+        <Text
+          variant="meta"
+          color={bodyLength > MAX_SMS_LENGTH ? "danger" : "quiet"}
+          className="ml-auto"
+        >
           {`${bodyLength.toLocaleString("en-US")}/${MAX_SMS_LENGTH.toLocaleString("en-US")}`}
         </Text>
       )}

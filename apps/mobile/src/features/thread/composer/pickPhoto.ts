@@ -12,13 +12,26 @@ import type { CapturedMedia } from "./useDraft";
 const JPEG_QUALITY = 0.85;
 
 /** Shrinking before the upload matters on a weak signal, and it turns HEIC into JPEG. */
-async function shrinkPhoto({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<CapturedMedia> {
+async function shrinkPhoto({
+  uri,
+  width,
+  height,
+}: ImagePicker.ImagePickerAsset): Promise<CapturedMedia> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
-    context.resize(width > height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS });
+    context.resize(
+      width > height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS },
+    );
   }
-  const photo = await (await context.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  return { uri: photo.uri, mediaType: "image", aspectRatio: photo.width / photo.height, durationSec: null };
+  const photo = await (
+    await context.renderAsync()
+  ).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return {
+    uri: photo.uri,
+    mediaType: "image",
+    aspectRatio: photo.width / photo.height,
+    durationSec: null,
+  };
 }
 
 function rejectAsUnreadable(cause: unknown): Promise<never> {
@@ -42,9 +55,12 @@ export async function pickPhoto(isCameraAvailable: boolean): Promise<CapturedMed
     return null;
   }
 
-  const launchPicker = source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const asset = (await launchPicker({ mediaTypes: "images" }).catch(rejectAsUnreadable)).assets?.[0];
+  const launchPicker =
+    source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const asset = (await launchPicker({ mediaTypes: "images" }).catch(rejectAsUnreadable))
+    .assets?.[0];
   if (!asset) return null;
-  if ((asset.fileSize ?? 0) > MAX_UPLOAD_BYTES) throw new UserFacingError(t("composer.photoTooLarge", { megabytes: MAX_UPLOAD_BYTES / 1e6 }));
+  if ((asset.fileSize ?? 0) > MAX_UPLOAD_BYTES)
+    throw new UserFacingError(t("composer.photoTooLarge", { megabytes: MAX_UPLOAD_BYTES / 1e6 }));
   return shrinkPhoto(asset).catch(rejectAsUnreadable);
 }

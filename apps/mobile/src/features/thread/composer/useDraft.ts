@@ -1,10 +1,10 @@
+import { type Draft, EMPTY_DRAFT } from "@longlead/shared/outbox/drafts";
 import type { Attachment } from "@longlead/shared/outbox/entry";
 import { v4 as createUuid } from "uuid";
 import { useStore } from "zustand";
 
 import { t } from "@/i18n";
 import { UserFacingError } from "@/services/errors";
-import { EMPTY_DRAFT, type Draft } from "@longlead/shared/outbox/drafts";
 import { useWorkspace } from "@/services/workspace/hooks";
 
 export interface CapturedMedia extends Omit<Attachment, "fileName"> {
@@ -23,7 +23,11 @@ export function useDraft(conversationId: string): DraftEditor {
 
   async function saveAttachment({ uri, ...details }: CapturedMedia): Promise<Attachment> {
     const fileName = `${createUuid()}.${details.mediaType === "image" ? "jpg" : "m4a"}`;
-    await files.saveFile(fileName, uri).catch((cause: unknown) => Promise.reject(new UserFacingError(t("composer.storageFull"), { cause })));
+    await files
+      .saveFile(fileName, uri)
+      .catch((cause: unknown) =>
+        Promise.reject(new UserFacingError(t("composer.storageFull"), { cause })),
+      );
     return { ...details, fileName };
   }
 

@@ -1,6 +1,13 @@
 import { SECOND_MS } from "@longlead/shared/durations";
 import { MAX_VOICE_SECONDS } from "@longlead/shared/limits";
-import { AudioQuality, IOSOutputFormat, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder, type RecordingOptions } from "expo-audio";
+import {
+  AudioQuality,
+  IOSOutputFormat,
+  type RecordingOptions,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from "expo-audio";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
@@ -37,7 +44,9 @@ export interface VoiceRecorder {
   stopRecording: (outcome: "keep" | "discard") => void;
 }
 
-export function useVoiceRecorder(onRecorded: (media: CapturedMedia) => Promise<void>): VoiceRecorder {
+export function useVoiceRecorder(
+  onRecorded: (media: CapturedMedia) => Promise<void>,
+): VoiceRecorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [progress, setProgress] = useState<VoiceRecorder["progress"]>(null);
   // Resolves to whether recording began. A stop awaits it, because a release can beat the start.
@@ -66,7 +75,12 @@ export function useVoiceRecorder(onRecorded: (media: CapturedMedia) => Promise<v
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
     if (outcome === "discard" || !uri) return;
     if (durationMillis < MIN_DURATION_MS) return showToast(t("composer.recordingTooShort"));
-    await onRecorded({ uri, mediaType: "audio", aspectRatio: null, durationSec: Math.min(MAX_VOICE_SECONDS, Math.round(durationMillis / SECOND_MS)) });
+    await onRecorded({
+      uri,
+      mediaType: "audio",
+      aspectRatio: null,
+      durationSec: Math.min(MAX_VOICE_SECONDS, Math.round(durationMillis / SECOND_MS)),
+    });
   }
 
   function startRecording(): void {
@@ -79,7 +93,9 @@ export function useVoiceRecorder(onRecorded: (media: CapturedMedia) => Promise<v
   }
 
   function stopRecording(outcome: "keep" | "discard"): void {
-    startRef.current?.then((hasBegun) => (hasBegun ? endCapture(outcome) : undefined)).catch(showError);
+    startRef.current
+      ?.then((hasBegun) => (hasBegun ? endCapture(outcome) : undefined))
+      .catch(showError);
     startRef.current = null;
   }
 
@@ -88,7 +104,11 @@ export function useVoiceRecorder(onRecorded: (media: CapturedMedia) => Promise<v
     const { durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
     const isInterrupted = !isFocused || AppState.currentState === "background";
     if (isInterrupted || durationMillis >= MAX_VOICE_SECONDS * SECOND_MS) stopRecording("keep");
-    else setProgress({ elapsedSec: durationMillis / SECOND_MS, level: 1 - metering / SILENCE_DECIBELS });
+    else
+      setProgress({
+        elapsedSec: durationMillis / SECOND_MS,
+        level: 1 - metering / SILENCE_DECIBELS,
+      });
   });
 
   useEffect(() => {

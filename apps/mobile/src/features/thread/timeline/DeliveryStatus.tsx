@@ -16,15 +16,30 @@ import { useDeviceTextAction } from "../useDeviceTextAction";
 import { useDeviceTexts } from "../useDeviceTexts";
 import { StatusLabel } from "./StatusLabel";
 
-function FailureStatus({ message, reason }: { message: Message; reason: FailureReason }): ReactElement {
+function FailureStatus({
+  message,
+  reason,
+}: {
+  message: Message;
+  reason: FailureReason;
+}): ReactElement {
   const { api, cache } = useWorkspace();
-  const client = useCachedRecord("clients", useCachedRecord("conversations", message.conversationId)?.clientId);
+  const client = useCachedRecord(
+    "clients",
+    useCachedRecord("conversations", message.conversationId)?.clientId,
+  );
   const title = t(`failure.${reason}.label`);
   const text = t(`failure.${reason}.detail`);
 
   const retry = useAction(async () => {
-    if (reason === "unconfirmed" && !(await askToConfirm({ title, text, confirmLabel: t("thread.sendAgain") }))) return;
-    cache.storeChanges({ messages: [await api.sendRequest(messagesApi.retryMessage, { id: message.id })] });
+    if (
+      reason === "unconfirmed" &&
+      !(await askToConfirm({ title, text, confirmLabel: t("thread.sendAgain") }))
+    )
+      return;
+    cache.storeChanges({
+      messages: [await api.sendRequest(messagesApi.retryMessage, { id: message.id })],
+    });
   });
   const explain = useAction(async () => {
     const choices = message.body ? [{ label: t("common.copyText"), value: message.body }] : [];
@@ -33,9 +48,24 @@ function FailureStatus({ message, reason }: { message: Message; reason: FailureR
   });
 
   if (!canRetryMessage(message, Boolean(client?.optOutKeyword))) {
-    return <TagButton tone={reason === "discarded" ? "neutral" : "danger"} icon="information-outline" label={title} onPress={explain.runAction} />;
+    return (
+      <TagButton
+        tone={reason === "discarded" ? "neutral" : "danger"}
+        icon="information-outline"
+        label={title}
+        onPress={explain.runAction}
+      />
+    );
   }
-  return <TagButton tone="danger" icon="refresh" label={title} accessibleName={t("thread.retryFailed", { failure: title })} onPress={retry.runAction} />;
+  return (
+    <TagButton
+      tone="danger"
+      icon="refresh"
+      label={title}
+      accessibleName={t("thread.retryFailed", { failure: title })}
+      onPress={retry.runAction}
+    />
+  );
 }
 
 function DeviceTextStatus({ message }: { message: Message }): ReactElement {
@@ -45,7 +75,9 @@ function DeviceTextStatus({ message }: { message: Message }): ReactElement {
   return (
     <>
       <TagButton tone="caution" icon="cellphone-message" {...action} />
-      {!message.claimedByDeviceId && <TextButton label={t("common.discard")} onPress={discard.runAction} />}
+      {!message.claimedByDeviceId && (
+        <TextButton label={t("common.discard")} onPress={discard.runAction} />
+      )}
     </>
   );
 }
@@ -56,17 +88,32 @@ function NudgePrompt({ conversationId }: { conversationId: string }): ReactEleme
   const { practice } = useMembership();
 
   function draftNudge(): void {
-    const body = drafts.store.getState()[conversationId]?.body || t("thread.nudgeBody", { practice: practice.name, url: `${serverUrl}/companion/` });
+    const body =
+      drafts.store.getState()[conversationId]?.body ||
+      t("thread.nudgeBody", { practice: practice.name, url: `${serverUrl}/companion/` });
     drafts.updateDraft(conversationId, { preferredChannel: "sms", body });
   }
-  return <TagButton tone="caution" icon="bell-outline" label={t("thread.nudgePrompt")} onPress={draftNudge} />;
+  return (
+    <TagButton
+      tone="caution"
+      icon="bell-outline"
+      label={t("thread.nudgePrompt")}
+      onPress={draftNudge}
+    />
+  );
 }
 
 export function DeliveryStatus({ message }: { message: Message }): ReactElement | null {
   const { status, failureReason } = message;
   const isOwn = message.senderId === useWorkspace().memberId;
   if (failureReason) return <FailureStatus message={message} reason={failureReason} />;
-  if (isPendingDeviceText(message)) return isOwn ? <DeviceTextStatus message={message} /> : <Tag tone="caution" label={t("deviceText.waitingForColleague")} />;
-  if (status === "sent" && message.nudge === "prompted" && isOwn) return <NudgePrompt conversationId={message.conversationId} />;
+  if (isPendingDeviceText(message))
+    return isOwn ? (
+      <DeviceTextStatus message={message} />
+    ) : (
+      <Tag tone="caution" label={t("deviceText.waitingForColleague")} />
+    );
+  if (status === "sent" && message.nudge === "prompted" && isOwn)
+    return <NudgePrompt conversationId={message.conversationId} />;
   return status === "failed" || status === "received" ? null : <StatusLabel status={status} />;
 }

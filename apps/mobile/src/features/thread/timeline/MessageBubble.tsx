@@ -18,7 +18,11 @@ function renderMedia(message: Message): ReactElement | null {
   if (!message.mediaDownload) return null;
   return (
     <View className="flex-row p-2.5">
-      <Tag icon="paperclip" tone={message.mediaDownload === "failed" ? "danger" : "neutral"} label={t(`media.download.${message.mediaDownload}`)} />
+      <Tag
+        icon="paperclip"
+        tone={message.mediaDownload === "failed" ? "danger" : "neutral"}
+        label={t(`media.download.${message.mediaDownload}`)}
+      />
     </View>
   );
 }
@@ -28,7 +32,11 @@ function describeTime({ createdAt, providerSentAt }: Message, timezone: string):
   return t("thread.sentEarlier", { time: formatDayAndTime(providerSentAt, timezone, Date.now()) });
 }
 
-export const MessageBubble = memo(function MessageBubble({ message }: { message: Message }): ReactElement {
+export const MessageBubble = memo(function MessageBubble({
+  message,
+}: {
+  message: Message;
+}): ReactElement {
   const { member, practice } = useMembership();
   const isOutgoing = message.senderType === "member";
   const media = renderMedia(message);
@@ -39,7 +47,12 @@ export const MessageBubble = memo(function MessageBubble({ message }: { message:
   ];
 
   return (
-    <Bubble isOutgoing={isOutgoing} channel={message.channel} body={message.body ?? (media ? null : t("thread.emptyMessage"))} media={media}>
+    <Bubble
+      isOutgoing={isOutgoing}
+      channel={message.channel}
+      body={message.body ?? (media ? null : t("thread.emptyMessage"))}
+      media={media}
+    >
       <Text variant="meta" className="shrink">
         {details.filter(Boolean).join(", ")}
       </Text>

@@ -13,7 +13,14 @@ export function OlderPageStatus({ query }: { query: UseQueryResult }): ReactElem
     <View className="absolute top-3 self-center">
       {isSlow && <Tag label={t("thread.loadingOlder")} />}
       {query.isPaused && <Tag icon="wifi-off" label={t("thread.olderNeedsConnection")} />}
-      {query.isError && query.fetchStatus === "idle" && <TagButton tone="danger" icon="refresh" label={t("thread.olderFailed")} onPress={() => void query.refetch()} />}
+      {query.isError && query.fetchStatus === "idle" && (
+        <TagButton
+          tone="danger"
+          icon="refresh"
+          label={t("thread.olderFailed")}
+          onPress={() => void query.refetch()}
+        />
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { Conversation } from "@longlead/shared/schemas/conversations";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { LoadStatus } from "@/components/layout/LoadStatus";
@@ -16,12 +16,22 @@ import { renderTimelineItem } from "./TimelineRow";
 import { useTimeline } from "./useTimeline";
 
 // New items scroll into view only while the reader is already near the end.
-const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
+const SCROLL_BEHAVIOR = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
 
 const getItemKey = (item: TimelineItem): string => item.id;
 const getItemType = (item: TimelineItem): string => item.type;
 
-export function Timeline({ conversation, isMessagesOnly = false }: { conversation: Conversation; isMessagesOnly?: boolean }): ReactElement {
+export function Timeline({
+  conversation,
+  isMessagesOnly = false,
+}: {
+  conversation: Conversation;
+  isMessagesOnly?: boolean;
+}): ReactElement {
   const { outbox } = useWorkspace();
   const thread = useCachedThread(conversation.id);
   const paging = useThreadPaging(conversation.id);
@@ -33,7 +43,9 @@ export function Timeline({ conversation, isMessagesOnly = false }: { conversatio
   useEffect(
     () =>
       outbox.store.subscribe(({ entries }, previous) => {
-        const isOwnNewEntry = entries.length > previous.entries.length && entries.at(-1)?.conversationId === conversation.id;
+        const isOwnNewEntry =
+          entries.length > previous.entries.length &&
+          entries.at(-1)?.conversationId === conversation.id;
         if (isOwnNewEntry) listRef.current?.scrollToEnd({ animated: false });
       }),
     [outbox, conversation.id],
@@ -44,7 +56,16 @@ export function Timeline({ conversation, isMessagesOnly = false }: { conversatio
   }
 
   if (items.length === 0) {
-    return thread.hasHistory || !conversation.lastMessageAt ? <EmptyState icon="chat-outline" text={t("thread.empty")} /> : <LoadStatus query={paging} />;
+    return (
+      <View className="flex-1">
+        {thread.hasHistory || !conversation.lastMessageAt ? (
+          <EmptyState icon="chat-outline" text={t("thread.empty")} />
+        ) : (
+          <LoadStatus query={paging} />
+        )}
+        <TimelineFooter conversation={conversation} />
+      </View>
+    );
   }
   return (
     <View className="flex-1">

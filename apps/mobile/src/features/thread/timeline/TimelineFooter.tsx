@@ -2,7 +2,6 @@ import { conversationsApi } from "@longlead/shared/api/conversations";
 import type { Conversation } from "@longlead/shared/schemas/conversations";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useTypingLabel } from "../queries";
 
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
@@ -10,12 +9,18 @@ import { t } from "@/i18n";
 import { useAction } from "@/services/useAction";
 import { useWorkspace } from "@/services/workspace/hooks";
 
+import { useTypingLabel } from "../queries";
+
 export function TimelineFooter({ conversation }: { conversation: Conversation }): ReactElement {
   const { id, needsReply, hasFailedMessage, lastMessageAt } = conversation;
   const { api, cache } = useWorkspace();
   const typingLabel = useTypingLabel(id);
   const markDone = useAction(async (seenThrough: string) => {
-    cache.storeChanges({ conversations: [await api.sendRequest(conversationsApi.markDone, { id, body: { seenThrough } })] });
+    cache.storeChanges({
+      conversations: [
+        await api.sendRequest(conversationsApi.markDone, { id, body: { seenThrough } }),
+      ],
+    });
   });
 
   return (
@@ -23,7 +28,12 @@ export function TimelineFooter({ conversation }: { conversation: Conversation })
       <Text variant="meta" numberOfLines={1} className="flex-1" aria-live="polite">
         {typingLabel}
       </Text>
-      {(needsReply || hasFailedMessage) && lastMessageAt !== null && <TextButton label={t("thread.markDone")} onPress={() => markDone.runAction(lastMessageAt)} />}
+      {(needsReply || hasFailedMessage) && lastMessageAt !== null && (
+        <TextButton
+          label={t("thread.markDone")}
+          onPress={() => markDone.runAction(lastMessageAt)}
+        />
+      )}
     </View>
   );
 }

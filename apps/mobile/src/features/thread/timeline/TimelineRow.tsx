@@ -48,8 +48,11 @@ function renderContent(item: TimelineItem): ReactElement {
       return <CallEntry call={item.record} />;
     case "session":
       return (
-        <View className="w-full max-w-[460px] self-center">
-          <SessionCard session={item.record} title={t("video.consultFor", { pet: item.record.petName })} />
+        <View className="w-full max-w-[520px] self-center">
+          <SessionCard
+            session={item.record}
+            title={t("video.consultFor", { pet: item.record.petName })}
+          />
         </View>
       );
   }

@@ -1,5 +1,5 @@
 import type { OutboxEntry } from "@longlead/shared/outbox/entry";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -15,18 +15,35 @@ import { Bubble } from "./Bubble";
 import { StatusLabel } from "./StatusLabel";
 
 export function UnsentBubble({ entry }: { entry: OutboxEntry }): ReactElement {
-  const uploadedFraction = useStore(useWorkspace().outbox.store, ({ uploadProgress }) => uploadProgress[entry.id]);
+  const uploadedFraction = useStore(
+    useWorkspace().outbox.store,
+    ({ uploadProgress }) => uploadProgress[entry.id],
+  );
   const [isListOpen, setIsListOpen] = useState(false);
 
   return (
-    <Bubble isOutgoing channel={entry.route.channel} body={entry.body} media={entry.attachment && <MediaView source={entry.attachment} />}>
+    <Bubble
+      isOutgoing
+      channel={entry.route.channel}
+      body={entry.body}
+      media={entry.attachment && <MediaView source={entry.attachment} />}
+    >
       {entry.route.sentAs && <Text variant="meta">{t(`identity.${entry.route.sentAs}`)}</Text>}
       {uploadedFraction !== undefined && (
         <View className="w-20 flex-row">
           <Meter fraction={uploadedFraction} label={t("media.uploading")} />
         </View>
       )}
-      {entry.state === "queued" ? <StatusLabel status="queued" /> : <TagButton tone="danger" icon="alert-circle-outline" label={t("outbox.review")} onPress={() => setIsListOpen(true)} />}
+      {entry.state === "queued" ? (
+        <StatusLabel status="queued" />
+      ) : (
+        <TagButton
+          tone="danger"
+          icon="alert-circle-outline"
+          label={t("outbox.review")}
+          onPress={() => setIsListOpen(true)}
+        />
+      )}
       {isListOpen && <UnsentDialog onClose={() => setIsListOpen(false)} />}
     </Bubble>
   );

@@ -7,7 +7,11 @@ import type { CachedThread } from "@/services/workspace/recordCache";
 
 import { buildTimeline, type TimelineItem } from "./buildTimeline";
 
-export function useTimeline(conversation: Conversation, thread: CachedThread, isMessagesOnly: boolean): TimelineItem[] {
+export function useTimeline(
+  conversation: Conversation,
+  thread: CachedThread,
+  isMessagesOnly: boolean,
+): TimelineItem[] {
   const { timezone } = useMembership().practice;
   const calls = useRecords("calls");
   const sessions = useRecords("sessions");
@@ -17,7 +21,8 @@ export function useTimeline(conversation: Conversation, thread: CachedThread, is
   const { id } = conversation;
 
   return useMemo(() => {
-    const isInThread = ({ conversationId }: { conversationId: string | null }): boolean => conversationId === id;
+    const isInThread = ({ conversationId }: { conversationId: string | null }): boolean =>
+      conversationId === id;
     return buildTimeline({
       messages: Object.values(thread.messages),
       calls: isMessagesOnly ? [] : Object.values(calls).filter(isInThread),
