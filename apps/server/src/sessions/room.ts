@@ -20,6 +20,17 @@ import {
 } from "./queries";
 import { buildRoster } from "./roster";
 
+/** A client reaches only their own sessions. */
+async function getCallerSession(
+  transaction: Transaction,
+  caller: Caller,
+  sessionId: string,
+): Promise<Session> {
+  const session = await getSession(transaction, sessionId);
+  if (caller.type === "client" && session.clientId !== caller.id) throw createError("not_found");
+  return session;
+}
+
 /** One seat is always kept for the client. */
 function assertFreeSeat(session: Session, caller: Caller): void {
   const otherMembers = session.participants.filter(
@@ -71,7 +82,7 @@ export async function joinSession(
   sessionId: string,
 ): Promise<Admission> {
   const admission = await writePractice(scope, async (transaction) => {
-    const session = await getSession(transaction, sessionId);
+    const session = await getCallerSession(transaction, caller, sessionId);
     const vcpr = await findActiveVcpr(transaction, session.petId);
     const blocker = getJoinBlocker(session, vcpr !== undefined, transaction.now.getTime());
     if (blocker && !(blocker === "relationship_required" && caller.type === "client"))
@@ -103,7 +114,7 @@ export function recordPresence(
 ): Promise<{ seat: Seat; roster: Roster; admission: Admission }> {
   return writePractice(scope, async (transaction) => {
     const seat = readRoomToken(scope, caller, presence.token);
-    const session = await getSession(transaction, seat.sessionId);
+    const session = await getCallerSession(transaction, caller, seat.sessionId);
     if (session.roomName !== presence.roomName) throw createError("room_token_invalid");
     const hasVcpr = (await findActiveVcpr(transaction, session.petId)) !== undefined;
     const blocker = getJoinBlocker(session, hasVcpr, transaction.now.getTime());
@@ -134,7 +145,7 @@ export function leaveRoom(
   { sessionId, connectionId }: Departure,
 ): Promise<void> {
   return writePractice(scope, async (transaction) => {
-    const session = await getSession(transaction, sessionId);
+    const session = await getCallerSession(transaction, caller, sessionId);
     // A replaced connection must not remove the one that replaced it.
     if (isSessionOpen(session) && findParticipant(session, caller)?.connectionId === connectionId) {
       await updateParticipant(transaction, session, caller, { state: "left", connectionId: null });
