@@ -20,8 +20,10 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 export const idSchema = z.guid().toLowerCase();
 
+/** Converted to UTC, because ISO 8601 allows offsets that PostgreSQL rejects. */
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, abort: true })
+  .overwrite((value) => new Date(value).toISOString())
   .refine((value) => value >= "2000" && value < "3000", "Choose a date in this century.");
 
 /** `version` is the practice revision of the transaction that last wrote the record. */
