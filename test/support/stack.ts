@@ -19,6 +19,9 @@ import { waitUntil } from "./wait";
 // The server forks its transcoder from TypeScript source, and the child inherits this loader.
 process.execArgv = ["--import", "tsx"];
 
+const SERVER_CONNECTIONS = sql`
+  pg_stat_activity WHERE datname = current_database() AND application_name <> 'harness'`;
+
 /** A throwaway database, every stand-in, and a server in this process that can be stopped. */
 export interface Stack extends Pick<StandIns, "mailbox" | "network" | "telephony" | "push"> {
   url: string;
@@ -32,6 +35,9 @@ export interface Stack extends Pick<StandIns, "mailbox" | "network" | "telephony
   /** Moves the server's clock and the job queue forward, and waits for the jobs that fall due. */
   advanceClock: (durationMs: number) => Promise<void>;
   waitForDueJobs: () => Promise<void>;
+  waitForBlockedQueries: (queryCount: number) => Promise<void>;
+  /** Terminates every connection of every server. */
+  dropDatabaseConnections: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -66,7 +72,9 @@ export async function startStack({
     logger: createLogger("debug", { write: (line) => logLines.push(line) }),
   };
 
-  const pool = createPool(databaseUrl, services.logger, 3);
+  const harnessUrl = new URL(databaseUrl);
+  harnessUrl.searchParams.set("application_name", "harness");
+  const pool = createPool(harnessUrl.href, services.logger, 3);
   await migrateDatabase(pool, services.logger);
   const db = createDatabase(pool);
   let server: RunningServer | undefined;
@@ -94,6 +102,13 @@ export async function startStack({
       secrets: createSecrets(settings.SECRET_KEY),
       rateLimiter: createRateLimiter(pool),
       availability: { since: new Date() },
+    },
+    async waitForBlockedQueries(queryCount) {
+      const blockedQueries = sql`SELECT FROM ${SERVER_CONNECTIONS} AND wait_event_type = 'Lock'`;
+      await waitUntil(async () => (await db.execute(blockedQueries)) >= queryCount);
+    },
+    async dropDatabaseConnections() {
+      await db.execute(sql`SELECT pg_terminate_backend(pid) FROM ${SERVER_CONNECTIONS}`);
     },
     async startServer() {
       server ??= await startServer(settings, services);

@@ -76,6 +76,8 @@ function createTextRoutes(state: TelephonyState): Router {
         text,
         getForm(request).MediaUrl,
       );
+      state.pendingDeliveries.add(delivery);
+      void delivery.then(() => state.pendingDeliveries.delete(delivery));
       if (fault === "receipts_before_answer") await delivery;
       if (fault === "drop_after_accept") request.socket.destroy();
       else response.status(201).json(resource);

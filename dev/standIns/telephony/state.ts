@@ -79,6 +79,8 @@ export interface TelephonyState {
   legs: Leg[];
   media: Map<string, StoredMedia>;
   optOuts: Set<string>;
+  /** One promise for each outgoing text whose receipts have not all been sent. */
+  pendingDeliveries: Set<Promise<void>>;
   faults: TelephonyFaults;
   legEvents: EventEmitter;
   getDate: () => Date;
@@ -96,6 +98,7 @@ export function createState(getDate: () => Date): TelephonyState {
     legs: [],
     media: new Map(),
     optOuts: new Set(),
+    pendingDeliveries: new Set(),
     faults: createFaults(),
     legEvents: new EventEmitter().setMaxListeners(0),
     getDate,

@@ -31,7 +31,7 @@ function printReport(report: ImportReport, isDryRun: boolean): void {
   if (report.ignoredHeadings.length > 0)
     console.log(`Ignored columns: ${report.ignoredHeadings.join(", ")}`);
   console.log(
-    `${verb} ${report.addedClientCount} clients and ${report.addedPetCount} pets; refused ${report.refusedRows.length} rows.`,
+    `${verb} clients: ${report.addedClientCount}, pets: ${report.addedPetCount}. Refused rows: ${report.refusedRows.length}.`,
   );
 }
 

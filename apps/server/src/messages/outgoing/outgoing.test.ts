@@ -10,7 +10,6 @@ import { getPhone } from "@longlead/test/support/phones";
 import { connectRecordingSocket } from "@longlead/test/support/sockets";
 import { startSuiteStack } from "@longlead/test/support/suite";
 import { waitUntil } from "@longlead/test/support/wait";
-import sql from "sql-template-tag";
 import { describe, expect, onTestFinished, test } from "vitest";
 
 import { writePractice } from "../../changes/service";
@@ -211,8 +210,7 @@ test("one id sent four times, by socket and REST, while the server stalls gives 
       socket.sendRequest("message:send", input),
       vet.sendMessage(client, input),
     ];
-    const blockedQueries = sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-    await waitUntil(async () => (await stack.context.db.execute(blockedQueries)) >= 4);
+    await stack.waitForBlockedQueries(4);
     return stalled;
   });
 
