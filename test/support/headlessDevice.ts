@@ -35,6 +35,7 @@ export function openHeadlessDevice(url: string, credentials: Credentials) {
 
   return {
     close: connection.close,
+    probeServer: connection.probeServer,
     countUnsent: () => outbox.store.getState().entries.length,
     writeMessage: (conversationId: string, body: string, route: MessageRoute) =>
       outbox.enqueueMessage({ id: randomUUID(), conversationId, body, attachment: null, route }),

@@ -21,7 +21,9 @@ export async function startServerProcess(
     env: { ...process.env, ...environment, PORT: String(listenPort) },
     stdio: ["ignore", "ignore", "inherit"],
   });
-  const exit = once(child, "exit");
+  const killChild = () => child.kill("SIGKILL");
+  process.once("exit", killChild);
+  const exit = once(child, "exit").finally(() => process.off("exit", killChild));
   await waitUntil(
     () =>
       fetch(`${url}/api/health`).then(

@@ -4,15 +4,12 @@ import "../global.css";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { CrashBoundary } from "@/features/frame/CrashBoundary";
 import { devicePhone } from "@/platform/phone";
 import { getServerUrl } from "@/platform/runtime";
-import { type Services, ServicesContext } from "@/services/services";
-import { ThemeProvider } from "@/theme/ThemeProvider";
+import type { Services } from "@/services/services";
+
+import { AppProviders } from "./AppProviders";
 
 const routeModules = require.context("../app");
 
@@ -23,19 +20,9 @@ export function createProductionServices(): Services {
 export function registerApp(services: Services): void {
   function App(): ReactElement {
     return (
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <ServicesContext value={services}>
-              <ThemeProvider>
-                <CrashBoundary>
-                  <ExpoRoot context={routeModules} />
-                </CrashBoundary>
-              </ThemeProvider>
-            </ServicesContext>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <AppProviders services={services}>
+        <ExpoRoot context={routeModules} />
+      </AppProviders>
     );
   }
   registerRootComponent(App);
