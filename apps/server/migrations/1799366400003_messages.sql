@@ -28,7 +28,8 @@ CREATE INDEX ON conversations (practice_id, archived, last_message_at, id)
 CREATE INDEX ON conversations (practice_id, last_message_at, id) WHERE unread_count > 0;
 CREATE INDEX ON conversations (practice_id, last_message_at, id) WHERE needs_reply;
 CREATE INDEX ON conversations (revision, practice_id);
-CREATE TRIGGER stamp_revision BEFORE INSERT OR UPDATE ON conversations
+-- Updates set the revision themselves: an update trigger would lock the row twice for each message.
+CREATE TRIGGER stamp_revision BEFORE INSERT ON conversations
   FOR EACH ROW EXECUTE FUNCTION stamp_revision();
 
 CREATE TABLE media (
@@ -88,11 +89,11 @@ CREATE INDEX ON messages (conversation_id, created_at, id);
 CREATE INDEX ON messages (revision, practice_id);
 CREATE INDEX ON messages (provider_id) WHERE provider_id IS NOT NULL;
 CREATE INDEX ON messages (media_id) WHERE media_id IS NOT NULL;
-CREATE INDEX ON messages (conversation_id, created_at) WHERE status = 'queued';
-CREATE INDEX ON messages (conversation_id) WHERE status = 'failed';
+CREATE INDEX ON messages (conversation_id, created_at) WHERE status IN ('queued', 'failed');
 CREATE INDEX ON messages (created_at) WHERE channel = 'app' AND status = 'sent' AND nudge IS NULL;
 CREATE INDEX ON messages (created_at) WHERE encrypted_body IS NOT NULL;
-CREATE TRIGGER stamp_revision BEFORE INSERT OR UPDATE ON messages
+-- A new message takes its revision from the conversation that the same statement updates.
+CREATE TRIGGER stamp_revision BEFORE UPDATE ON messages
   FOR EACH ROW EXECUTE FUNCTION stamp_revision();
 
 -- Committed before each request to the provider, whose API has no idempotency key.

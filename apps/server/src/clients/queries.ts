@@ -152,6 +152,11 @@ export async function saveClients(
       name = excluded.name, species = excluded.species, birth_date = excluded.birth_date`);
 }
 
+/** Plans that were cached for small tables slow down as the tables grow; this discards them. */
+export async function analyzeClientTables({ db }: QueryScope): Promise<void> {
+  await db.execute(sql`ANALYZE clients, pets, conversations`);
+}
+
 /** Publishes a client again after a change to a row that its record embeds. */
 export async function touchClient({ db, practiceId }: WriteScope, clientId: string): Promise<void> {
   await db.execute(sql`

@@ -10,6 +10,7 @@ import sql, { empty, type Sql } from "sql-template-tag";
 import { buildSearchCondition } from "../clients/queries";
 import type { QueryScope, WriteScope } from "../context";
 import { queryPage } from "../database/paging";
+import { buildScheduledInCondition, type DayRange } from "../sessions/queries";
 
 export const CONVERSATION_COLUMNS = sql`
   conversation.id, conversation.revision AS version, conversation.practice_id AS "practiceId",
@@ -17,6 +18,8 @@ export const CONVERSATION_COLUMNS = sql`
   conversation.preview, conversation.unread_count AS "unreadCount",
   to_iso(conversation.first_unread_at) AS "firstUnreadAt", conversation.needs_reply AS "needsReply",
   conversation.has_failed_message AS "hasFailedMessage", conversation.archived`;
+
+const UPDATE_CONVERSATION = sql`UPDATE conversations conversation SET revision = claim_revision(conversation.practice_id)`;
 
 /** `incoming` adds to the unread count and needs a reply; `reply` answers; `neutral` does neither. */
 export type ActivityEffect = "incoming" | "reply" | "neutral";
@@ -44,15 +47,18 @@ export function getConversation(
 export function listConversations(
   { db, practiceId }: QueryScope,
   query: InboxQuery,
-  clientIdsWithVideoToday: string[],
+  today: DayRange,
 ): Promise<Page<Conversation>> {
   const filterConditions: Record<InboxFilter, Sql> = {
     all: sql`NOT archived`,
     unread: sql`NOT archived AND unread_count > 0`,
     needs_reply: sql`NOT archived AND needs_reply`,
     archived: sql`archived`,
-    video_today: sql`NOT archived AND client_id = ANY(${clientIdsWithVideoToday})`,
+    video_today: sql`NOT archived AND client_id = ANY(ARRAY(
+      SELECT client_id FROM video_sessions session
+      WHERE practice_id = ${practiceId} AND ${buildScheduledInCondition(today)}))`,
   };
+
   const searchCondition = sql`AND client_id IN (
     SELECT id FROM clients client WHERE practice_id = ${practiceId} AND ${buildSearchCondition(query.q)})`;
 
@@ -85,8 +91,8 @@ export function buildActivityUpdate(
     neutral: empty,
   };
   return sql`
-    UPDATE conversations conversation
-    SET last_message_at = ${activityTime}, preview = ${JSON.stringify(preview)} ${effectAssignments[effect]}
+    ${UPDATE_CONVERSATION},
+      last_message_at = ${activityTime}, preview = ${JSON.stringify(preview)} ${effectAssignments[effect]}
     WHERE practice_id = ${practiceId} AND id = ${conversationId}`;
 }
 
@@ -109,7 +115,7 @@ async function updateConversation(
   condition = sql`true`,
 ): Promise<boolean> {
   const rowCount = await db.execute(sql`
-    UPDATE conversations SET ${assignments}
+    ${UPDATE_CONVERSATION}, ${assignments}
     WHERE practice_id = ${practiceId} AND id = ${conversationId} AND (${condition})`);
   return rowCount > 0;
 }
@@ -195,16 +201,16 @@ export async function moveConversation(
       WHERE practice_id = ${scope.practiceId} AND conversation_id = ${sourceId}`);
   }
   await scope.db.execute(sql`
-    UPDATE conversations target SET
-      preview = CASE WHEN target.last_message_at > source.last_message_at
-        THEN target.preview ELSE source.preview END,
-      last_message_at = greatest(target.last_message_at, source.last_message_at),
-      unread_count = target.unread_count + source.unread_count,
-      first_unread_at = least(target.first_unread_at, source.first_unread_at),
-      needs_reply = target.needs_reply OR source.needs_reply,
-      has_failed_message = target.has_failed_message OR source.has_failed_message
+    ${UPDATE_CONVERSATION},
+      preview = CASE WHEN conversation.last_message_at > source.last_message_at
+        THEN conversation.preview ELSE source.preview END,
+      last_message_at = greatest(conversation.last_message_at, source.last_message_at),
+      unread_count = conversation.unread_count + source.unread_count,
+      first_unread_at = least(conversation.first_unread_at, source.first_unread_at),
+      needs_reply = conversation.needs_reply OR source.needs_reply,
+      has_failed_message = conversation.has_failed_message OR source.has_failed_message
     FROM conversations source
-    WHERE target.practice_id = ${scope.practiceId} AND target.id = ${targetId} AND source.id = ${sourceId}`);
+    WHERE conversation.practice_id = ${scope.practiceId} AND conversation.id = ${targetId} AND source.id = ${sourceId}`);
   await updateConversation(
     scope,
     sourceId,

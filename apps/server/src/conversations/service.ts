@@ -26,13 +26,10 @@ import {
 export async function listInbox(scope: PracticeScope, query: InboxQuery): Promise<InboxPage> {
   const { timezone } = await getPractice(scope);
   const today = getDayRange(scope.clock.getDate(), timezone);
+  const page = await listConversations(scope, query, today);
+  const clientIds = page.items.map(({ clientId }) => clientId);
   const sessions =
-    query.filter === "video_today" ? await listSessionsScheduledIn(scope, today) : [];
-  const page = await listConversations(
-    scope,
-    query,
-    sessions.map(({ clientId }) => clientId),
-  );
+    query.filter === "video_today" ? await listSessionsScheduledIn(scope, clientIds, today) : [];
   return { ...(await attachClients(scope, page)), sessions };
 }
 

@@ -12,6 +12,8 @@ pg.defaults.user ??= userInfo().username;
 
 export interface Database {
   queryRows<Row>(statement: Sql): Promise<Row[]>;
+  /** For a statement whose best plan depends on its values, such as a LIMIT or a search term. */
+  queryRowsWithFreshPlan<Row>(statement: Sql): Promise<Row[]>;
   findRow<Row>(statement: Sql): Promise<Row | undefined>;
   /** Throws `not_found` when the statement returns no row. */
   getRow<Row>(statement: Sql): Promise<Row>;
@@ -55,6 +57,8 @@ function wrapConnection(
   return {
     runTransaction,
     queryRows,
+    queryRowsWithFreshPlan: async <Row>({ text, values }: Sql) =>
+      (await connection.query(text, values)).rows as Row[],
     findRow: async <Row>(statement: Sql) => (await queryRows<Row>(statement))[0],
     async getRow<Row>(statement: Sql) {
       const [row] = await queryRows<Row>(statement);

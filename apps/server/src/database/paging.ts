@@ -47,7 +47,7 @@ export async function queryPage<Item extends { id: string }>(
   const position = cursor ? decodeCursor(cursor, keyType) : null;
   const direction = isDescending ? sql`DESC` : sql`ASC`;
   const comparison = isDescending ? sql`<` : sql`>`;
-  const rows = await db.queryRows<Item>(sql`
+  const rows = await db.queryRowsWithFreshPlan<Item>(sql`
     ${selection}
     ${position ? sql`AND (${keyColumn}, ${idColumn}) ${comparison} (${position.key}, ${position.id})` : empty}
     ORDER BY ${keyColumn} ${direction}, ${idColumn} ${direction}

@@ -35,6 +35,12 @@ describe("app chat", () => {
       .toMatchObject([{ id: message.id, body: message.body }]);
   });
 
+  test("answers with the same record that a later read returns", async () => {
+    const { vet, client } = await createChat();
+    const message = await vet.sendMessage(client);
+    expect(await vet.getMessage(message)).toEqual(message);
+  });
+
   test("becomes delivered when the companion confirms it", async () => {
     const { vet, client, clientSocket, staffSocket } = await createChat();
     const { id } = await vet.sendMessage(client);

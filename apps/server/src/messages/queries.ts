@@ -10,7 +10,7 @@ import { MEDIA_COLUMNS } from "../media/queries";
 const MAX_DEVICE_TEXTS = 200;
 const IS_UNDELIVERED = sql`channel = 'app' AND status = 'sent'`;
 
-export const MESSAGE_COLUMNS = sql`
+const MESSAGE_COLUMNS = sql`
   message.id, message.revision AS version, message.created_revision AS "createdVersion",
   message.conversation_id AS "conversationId", message.sender_type AS "senderType",
   message.sender_id AS "senderId",

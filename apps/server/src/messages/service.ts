@@ -7,52 +7,12 @@ import { writePractice } from "../changes/service";
 import { getConversationClient } from "../clients/queries";
 import type { MemberCaller, PracticeScope } from "../context";
 import { refreshFailureMark } from "../conversations/queries";
-import { isUniqueViolation } from "../database/database";
 import { getPractice } from "../practices/queries";
 import { queueOutgoingMessage } from "./compose";
 import { resolveContent, storeMessageOnce } from "./idempotency";
-import { insertIfClientLinked } from "./insertQueries";
 import { scheduleDispatch } from "./outgoing/status";
+import { sendPlainAppMessage } from "./plainAppMessage";
 import { findMessage, getMessage, requeueMessage } from "./queries";
-
-/**
- * The common case, a plain app message, takes one round trip. Returns undefined for every other
- * case, including a repeated id and every refusal, which the general path then handles.
- */
-async function sendPlainAppMessage(
-  scope: PracticeScope,
-  sender: MemberCaller,
-  input: MessageInput,
-): Promise<Message | undefined> {
-  const { id, conversationId, body, mediaId, channel } = input;
-  if (mediaId || !body?.trim() || (channel ?? "app") !== "app") return undefined;
-  try {
-    const { db, practiceId, clock, bus } = scope;
-    const result = await insertIfClientLinked(
-      { db, practiceId, now: clock.getDate() },
-      {
-        id,
-        conversationId,
-        body,
-        senderType: "member",
-        senderId: sender.id,
-        channel: "app",
-        status: "sent",
-        effect: "reply",
-      },
-    );
-    if (result)
-      bus.publishMessage({
-        type: "changes",
-        practiceId,
-        changes: { messages: [result.message], conversations: [result.conversation] },
-      });
-    return result?.message;
-  } catch (error) {
-    if (isUniqueViolation(error)) return undefined;
-    throw error;
-  }
-}
 
 /** Serves both `message:send` and `POST /messages`. */
 export async function sendMessage(

@@ -4,7 +4,7 @@ import { COMPANION_NAMESPACE } from "@longlead/shared/realtime/events";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type pg from "pg";
 import type { Logger } from "pino";
-import { type DefaultEventsMap, Server } from "socket.io";
+import { type DefaultEventsMap, Server, type Socket } from "socket.io";
 
 import { companionNamespace } from "../companion/namespace";
 import type { Context } from "../context";
@@ -31,6 +31,15 @@ interface SocketServer {
   close(): Promise<void>;
 }
 
+/** One change reaches staff as several events and an ack; this sends them in one TCP write. */
+function coalesceWrites({ conn, request }: Socket): void {
+  conn.on("packetCreate", () => {
+    if (request.socket.writableCorked) return;
+    request.socket.cork();
+    setImmediate(() => request.socket.uncork());
+  });
+}
+
 export function createSocketServer(pool: pg.Pool, logger: Logger): SocketServer {
   const logFailure = (error: unknown): void => logger.warn({ error }, "realtime delivery failed");
   const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>({
@@ -52,17 +61,21 @@ export function createSocketServer(pool: pg.Pool, logger: Logger): SocketServer 
     else emitBusMessage(namespaces, message);
   }
 
-  function flushRelayBatch(): void {
-    if (relayBatch.length > 0) io.serverSideEmit(RELAY_EVENT, relayBatch.splice(0));
+  async function flushRelayBatch(): Promise<void> {
+    const hasOtherServers = (await namespaces.staff.adapter.serverCount()) > 1;
+    const messages = relayBatch.splice(0);
+    if (hasOtherServers && messages.length > 0) io.serverSideEmit(RELAY_EVENT, messages);
   }
 
+  namespaces.staff.on("connection", coalesceWrites);
   io.on(RELAY_EVENT, (messages: BusMessage[]) => messages.forEach(deliverMessage));
 
   return {
     bus: {
       publishMessage(message) {
         deliverMessage(message);
-        if (relayBatch.push(message) === 1) setTimeout(flushRelayBatch, RELAY_BATCH_MS);
+        if (relayBatch.push(message) === 1)
+          setTimeout(() => void flushRelayBatch(), RELAY_BATCH_MS);
         if (context && message.type === "changes")
           pushStaffAlerts(context, message.practiceId, message.changes).catch(logFailure);
       },
@@ -77,7 +90,7 @@ export function createSocketServer(pool: pg.Pool, logger: Logger): SocketServer 
     },
     async close() {
       clearInterval(accessTimer);
-      flushRelayBatch();
+      await flushRelayBatch();
       await io.close();
     },
   };

@@ -77,13 +77,24 @@ export function listOpenSessions(
     ORDER BY session.scheduled_at`);
 }
 
+export interface DayRange {
+  start: Date;
+  end: Date;
+}
+
+export function buildScheduledInCondition({ start, end }: DayRange): Sql {
+  return sql`session.status <> 'cancelled'
+    AND session.scheduled_at >= ${start} AND session.scheduled_at < ${end}`;
+}
+
 export function listSessionsScheduledIn(
   { db, practiceId }: QueryScope,
-  range: { start: Date; end: Date },
+  clientIds: string[],
+  day: DayRange,
 ): Promise<Session[]> {
   return db.queryRows(sql`
-    ${selectSessions(practiceId)} AND session.status <> 'cancelled'
-      AND session.scheduled_at >= ${range.start} AND session.scheduled_at < ${range.end}`);
+    ${selectSessions(practiceId)} AND session.client_id = ANY(${clientIds})
+      AND ${buildScheduledInCondition(day)}`);
 }
 
 export function listSessionsCreatedIn(

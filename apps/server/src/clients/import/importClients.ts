@@ -7,7 +7,12 @@ import type { ClientInput } from "@longlead/shared/schemas/clients";
 
 import { getPractice } from "../../practices/queries";
 import { type OperatorScope, writeAsOperator } from "../../practices/setup";
-import { type ClientValues, listClientsByMobile, saveClients } from "../queries";
+import {
+  analyzeClientTables,
+  type ClientValues,
+  listClientsByMobile,
+  saveClients,
+} from "../queries";
 import { type DateOrder, inferDateOrder } from "./birthDates";
 import { readCsvTable } from "./csvTable";
 import { parseRow } from "./rows";
@@ -126,6 +131,8 @@ export async function importClients(
       if (!options.isDryRun && changedClients.length > 0)
         await saveClients(transaction, changedClients);
     });
+    const hasDoubled = Number.isInteger(Math.log2(offset / CLIENTS_PER_TRANSACTION));
+    if (hasDoubled && !options.isDryRun) await analyzeClientTables(scope);
     options.onProgress?.(offset + batch.length, mobiles.length);
   }
   report.refusedRows.sort((first, second) => first.lineNumber - second.lineNumber);
