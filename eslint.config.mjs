@@ -77,7 +77,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...TEST_FILES, "test/**/*.ts"],
+    files: [...TEST_FILES, "**/test/**/*.ts"],
     extends: [tseslint.configs.disableTypeChecked],
     rules: {
       "@typescript-eslint/explicit-function-return-type": "off",

@@ -1,4 +1,3 @@
-const SUPPORT_DIRECTORY = "<rootDir>/../../test/device";
 const UNTRANSPILED_PACKAGES = [
   "@?react-native",
   "@?expo",
@@ -20,7 +19,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
     resolver: "react-native-worklets/jest/resolver.js",
-    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/nativeModules.ts`],
+    setupFilesAfterEnv: ["<rootDir>/test/nativeModules.ts"],
     // Jest has no XMLHttpRequest, so requests use Node's adapter.
     moduleNameMapper: { "^axios$": require.resolve("axios"), "^@/(.*)$": "<rootDir>/src/$1" },
     transform: { "\\.mjs$": "babel-jest" },

@@ -18,7 +18,7 @@ export interface PhoneText {
   media: { url: string; contentType: string }[];
 }
 
-export interface PhoneCall {
+interface PhoneCall {
   id: string;
   phone: string;
   otherParty: string;

@@ -7,7 +7,7 @@ import { SMTPServer } from "smtp-server";
 
 import { LOOPBACK } from "../support/httpServer";
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string;
   subject: string;
   text: string;

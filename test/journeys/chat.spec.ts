@@ -113,6 +113,34 @@ test.describe("the timeline", () => {
     await expect(getTimeline(page)).toContainText("<b>See</b>");
   });
 
+  test("typing re-renders neither the timeline nor the Inbox", async ({
+    scenario: { vet, client },
+    openConsole,
+  }) => {
+    await vet.sendMessage(client);
+    const page = await openConsole(vet, getThreadPath(client));
+    await expectText(getTimeline(page), "Delivered");
+    await page.waitForLoadState("networkidle");
+    const lists = getTimeline(page).or(getButton(page, /^Dana.*How is Biscuit/));
+    // React replaces an element's props object each time it renders that element.
+    const countRenderedElements = () =>
+      lists.locator("*").evaluateAll((elements) => {
+        const seenProps: Set<unknown> = ((window as any).seenProps ??= new Set());
+        const previousCount = seenProps.size;
+        for (const element of elements)
+          seenProps.add(
+            Object.entries(element).find(([key]) => key.startsWith("__reactProps"))![1],
+          );
+        return seenProps.size - previousCount;
+      });
+    expect(await countRenderedElements()).toBeGreaterThan(20);
+    await expect.poll(countRenderedElements, { intervals: [500] }).toBe(0);
+
+    await getField(page, "Message").pressSequentially("Feeling better?");
+
+    expect(await countRenderedElements()).toBe(0);
+  });
+
   test("keeps a draft for each conversation across a reload", async ({
     scenario: { vet, client },
     openConsole,

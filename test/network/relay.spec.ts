@@ -22,7 +22,9 @@ function listSelectedCandidateTypes(page: Page): Promise<string[]> {
     const report = await window.probes.peerConnections.at(-1)!.getStats();
     const transport = [...report.values()].find(({ type }) => type === "transport");
     const pair = report.get(transport.selectedCandidatePairId);
-    return [pair.localCandidateId, pair.remoteCandidateId].map((id) => report.get(id).candidateType);
+    return [pair.localCandidateId, pair.remoteCandidateId].map(
+      (id) => report.get(id).candidateType,
+    );
   });
 }
 

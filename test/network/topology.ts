@@ -63,16 +63,23 @@ async function startHost(hubNamespace: string, namespace: string, subnetIndex: n
  * media between the hosts can only be relayed.
  */
 export async function startTopology() {
-  const [hub, staff, client] = ["hub", "staff", "client"].map((name) => `longlead-${process.pid}-${name}`) as [string, string, string];
+  const [hub, staff, client] = ["hub", "staff", "client"].map(
+    (name) => `longlead-${process.pid}-${name}`,
+  ) as [string, string, string];
   for (const namespace of [hub, staff, client]) {
     runIp(`netns add ${namespace}`);
     runIp(`-n ${namespace} link set lo up`);
   }
   runIp(`-n ${hub} address add ${HUB_ADDRESS}/32 dev lo`);
-  runIp(`netns exec ${hub} nft -f -`, "table ip hub { chain between { type filter hook forward priority 0; policy drop; }; }\n");
+  runIp(
+    `netns exec ${hub} nft -f -`,
+    "table ip hub { chain between { type filter hook forward priority 0; policy drop; }; }\n",
+  );
 
   const turnSecret = randomUUID();
-  const stack = await startStack({ environment: { TURN_URLS: `turn:${HUB_ADDRESS}:3478`, TURN_SECRET: turnSecret } });
+  const stack = await startStack({
+    environment: { TURN_URLS: `turn:${HUB_ADDRESS}:3478`, TURN_SECRET: turnSecret },
+  });
   const directory = mkdtempSync(join(tmpdir(), "longlead-network-"));
   const socketPath = join(directory, "server.sock");
   const { host, port } = new URL(stack.url);
@@ -84,13 +91,19 @@ export async function startTopology() {
       --static-auth-secret=${turnSecret} --log-file=stdout --pidfile=${directory}/turn.pid
       --userdb=${directory}/turn.db`,
     // Browsers allow the camera on a loopback origin only, so each host forwards one to the hub.
-    ...[staff, client].map((namespace) => `ip netns exec ${namespace} socat TCP-LISTEN:${port},bind=127.0.0.1,fork,nodelay TCP:${HUB_ADDRESS}:${port},nodelay`),
+    ...[staff, client].map(
+      (namespace) =>
+        `ip netns exec ${namespace} socat TCP-LISTEN:${port},bind=127.0.0.1,fork,nodelay TCP:${HUB_ADDRESS}:${port},nodelay`,
+    ),
   ].map((commandLine) => {
     const [command, ...commandArguments] = commandLine.split(/\s+/);
     return spawn(command!, commandArguments, { stdio: "ignore", detached: true });
   });
 
-  const [staffHost, clientHost] = await Promise.all([startHost(hub, staff, 1), startHost(hub, client, 2)]);
+  const [staffHost, clientHost] = await Promise.all([
+    startHost(hub, staff, 1),
+    startHost(hub, client, 2),
+  ]);
   return {
     stack,
     staffHost,

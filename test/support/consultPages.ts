@@ -11,8 +11,17 @@ export interface Parties<Value> {
   client: Value;
 }
 
-export async function openPage(browser: Browser, url: string, storageState?: BrowserContextOptions["storageState"]): Promise<Page> {
-  const page = await browser.newPage({ storageState, viewport: VIEWPORTS.tablet, permissions: ALL_PERMISSIONS, serviceWorkers: "block" });
+export async function openPage(
+  browser: Browser,
+  url: string,
+  storageState?: BrowserContextOptions["storageState"],
+): Promise<Page> {
+  const page = await browser.newPage({
+    storageState,
+    viewport: VIEWPORTS.tablet,
+    permissions: ALL_PERMISSIONS,
+    serviceWorkers: "block",
+  });
   // tsx wraps named functions in this helper, including those that are evaluated in the page.
   await page.addInitScript("window.__name = (target) => target");
   await page.addInitScript(installProbes);
@@ -20,19 +29,39 @@ export async function openPage(browser: Browser, url: string, storageState?: Bro
   return page;
 }
 
-export function openConsole(browser: Browser, stack: Stack, staff: TestStaff, path: string): Promise<Page> {
-  return openPage(browser, stack.url + path, buildConsoleState(stack.url, staff.signInResult, staff.credentials.practiceId));
+export function openConsole(
+  browser: Browser,
+  stack: Stack,
+  staff: TestStaff,
+  path: string,
+): Promise<Page> {
+  return openPage(
+    browser,
+    stack.url + path,
+    buildConsoleState(stack.url, staff.signInResult, staff.credentials.practiceId),
+  );
 }
 
 /** Leaves the client in the room and the vet on the preview. */
-export async function openConsult(stack: Stack, browsers: Parties<Browser>): Promise<Parties<Page>> {
+export async function openConsult(
+  stack: Stack,
+  browsers: Parties<Browser>,
+): Promise<Parties<Page>> {
   const { vet, client } = await createScenario(stack);
   const { credentials } = await linkCompanion(stack, client);
   await vet.confirmVcpr(client);
   const session = await vet.bookSession(client);
 
-  const link = { ...credentials, conversationId: client.conversationId, practiceName: PRACTICE_NAME };
-  const clientPage = await openPage(browsers.client, `${stack.url}/companion/`, buildCompanionState(stack.url, link));
+  const link = {
+    ...credentials,
+    conversationId: client.conversationId,
+    practiceName: PRACTICE_NAME,
+  };
+  const clientPage = await openPage(
+    browsers.client,
+    `${stack.url}/companion/`,
+    buildCompanionState(stack.url, link),
+  );
   await getButton(clientPage, "Join").click();
   await getButton(clientPage, "Join consult").click();
   const staffPage = await openConsole(browsers.staff, stack, vet, `/consult/${session.id}`);

@@ -2,8 +2,8 @@
 import { VET } from "@longlead/dev/samples/people";
 import { prepareSamples } from "@longlead/dev/samples/seed";
 
-import { signInStaff } from "../support/actors";
-import { startStack } from "../support/stack";
+import { signInStaff } from "./actors";
+import { startStack } from "./stack";
 
 const stack = await startStack();
 await prepareSamples(stack.context, stack, "America/New_York");

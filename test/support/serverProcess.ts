@@ -44,4 +44,3 @@ export async function startServerProcess(
     },
   };
 }
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -11,7 +11,7 @@ import { describe, expect, test } from "vitest";
 import { createScenario } from "../support/actors";
 import { connectRecordingSocket } from "../support/sockets";
 import { startSuiteStack } from "../support/suite";
-import { EVENT_SAMPLES, ROUTE_RULES, type SampleRequest,sendSample } from "./support/routeRules";
+import { EVENT_SAMPLES, ROUTE_RULES, type SampleRequest, sendSample } from "./support/routeRules";
 import { createWorld } from "./support/world";
 
 const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 30);

@@ -1,5 +1,5 @@
 // Renders the device's component tree, with its real routes, against a real server.
-import { startSampleServer } from "@longlead/test/device/startSampleServer";
+import { startSampleServer } from "@longlead/test/support/startSampleServer";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Contact } from "expo-contacts";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
@@ -32,7 +32,6 @@ function renderApp(location: string, pushGateway?: PushGateway) {
     <AppProviders services={{ serverUrl: server.serverUrl, phone: devicePhone, pushGateway }}>
       <ExpoRoot context={getMockContext("app")} location={location} />
     </AppProviders>,
-
   );
 }
 
@@ -99,7 +98,11 @@ test("the screen stays awake only while in a consult", async () => {
 test("clients are in the phone's contacts from switching the setting on until sign-out", async () => {
   renderApp("/settings");
   fireEvent.press(await screen.findByRole("switch", { name: "Show who is calling" }));
-  await waitFor(async () => expect(await Contact.getAllDetails([])).toContainEqual(expect.objectContaining({ givenName: "Dana" })));
+  await waitFor(async () =>
+    expect(await Contact.getAllDetails([])).toContainEqual(
+      expect.objectContaining({ givenName: "Dana" }),
+    ),
+  );
 
   await pressButton("Sign out");
   await expectText("Sign out?");
@@ -113,7 +116,12 @@ test("a pushed alert raises one notification, however often it arrives", async (
   renderApp("/inbox", pushGateway);
   await waitFor(() => expect(pushGateway.register).toHaveBeenCalledWith(getDeviceId()));
   const [deliverAlert] = pushGateway.onReceive.mock.lastCall;
-  const alert = { kind: "call", recordId: "call-1", conversationId: null, practiceId: server.signInResult.practices[0]!.id };
+  const alert = {
+    kind: "call",
+    recordId: "call-1",
+    conversationId: null,
+    practiceId: server.signInResult.practices[0]!.id,
+  };
 
   await act(async () => [alert, alert].forEach(deliverAlert));
 

@@ -7,7 +7,10 @@ import { CrashBoundary } from "@/features/frame/CrashBoundary";
 import { type Services, ServicesContext } from "@/services/services";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 
-export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>): ReactElement {
+export function AppProviders({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -1,17 +1,26 @@
 // Replaces the native side of each library. These follow the libraries' types, not a real device.
 import "react-native-gesture-handler/jestSetup";
 
-import { jest } from "@jest/globals";
-
-jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
-jest.mock("react-native-safe-area-context", () => jest.requireActual<any>("react-native-safe-area-context/jest/mock").default);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual<any>("react-native-safe-area-context/jest/mock").default,
+);
 jest.mock("react-native-nitro-modules", () => ({}));
 jest.mock("react-native-webrtc", () => jest.requireActual("./webRtc"));
 jest.mock("react-native-incall-manager", () => ({ start: jest.fn(), stop: jest.fn() }));
 jest.mock("expo-contacts", () => jest.requireActual("./contacts"));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
-jest.mock("expo-sms", () => ({ isAvailableAsync: async () => true, sendSMSAsync: jest.fn(async () => ({ result: "sent" })) }));
-jest.mock("expo-keep-awake", () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock("expo-sms", () => ({
+  isAvailableAsync: async () => true,
+  sendSMSAsync: jest.fn(async () => ({ result: "sent" })),
+}));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock("expo-video", () => ({ VideoView: "VideoView", useVideoPlayer: jest.fn() }));
 
 jest.mock("expo-audio", () => {
@@ -51,7 +60,12 @@ jest.mock("expo-secure-store", () => {
 jest.mock("react-native-mmkv", () => {
   const library = jest.requireActual<any>("react-native-mmkv");
   const instances: Record<string, unknown> = {};
-  return { ...library, createMMKV: jest.fn((options: { id: string }) => (instances[options.id] ??= library.createMMKV(options))) };
+  return {
+    ...library,
+    createMMKV: jest.fn(
+      (options: { id: string }) => (instances[options.id] ??= library.createMMKV(options)),
+    ),
+  };
 });
 
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

@@ -1,5 +1,3 @@
-import { jest } from "@jest/globals";
-
 function createTrack(kind: string) {
   return {
     id: crypto.randomUUID(),
@@ -28,7 +26,9 @@ export class MediaStream {
 }
 
 export const mediaDevices = {
-  getUserMedia: jest.fn(async (constraints: object) => new MediaStream(Object.keys(constraints).map(createTrack))),
+  getUserMedia: jest.fn(
+    async (constraints: object) => new MediaStream(Object.keys(constraints).map(createTrack)),
+  ),
 };
 
 /** Supports only the loopback that measures the microphone's level. */

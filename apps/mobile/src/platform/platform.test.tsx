@@ -38,7 +38,10 @@ test("every store is encrypted with the one key in the secure store", () => {
 
   const storedKey = deviceStorage.readSecret("storage-key");
   expect(storedKey).toHaveLength(32);
-  expect(jest.mocked(createMMKV).mock.calls.map(([options]) => options?.encryptionKey)).toEqual([storedKey, storedKey]);
+  expect(jest.mocked(createMMKV).mock.calls.map(([options]) => options?.encryptionKey)).toEqual([
+    storedKey,
+    storedKey,
+  ]);
 });
 
 describe("files", () => {
@@ -80,13 +83,21 @@ test("the SMS composer gets a URI that the messaging app can read", async () => 
   await devicePhone.composeText({ toE164: "+12025550143", body: "Like this?", attachment });
 
   expect(sendSMSAsync).toHaveBeenCalledWith("+12025550143", "Like this?", {
-    attachments: { uri: isAndroid ? file.contentUri : file.uri, mimeType: "image/jpeg", filename: "photo.jpg" },
+    attachments: {
+      uri: isAndroid ? file.contentUri : file.uri,
+      mimeType: "image/jpeg",
+      filename: "photo.jpg",
+    },
   });
 });
 
 test("removing contacts spares an entry that Longlead did not create", async () => {
   const personal = await Contact.create({ givenName: "Mum" });
-  const clientId = await addressBook!.addContact({ firstName: "Dana", lastName: "Whitlock", mobileE164: "+12025550143" });
+  const clientId = await addressBook!.addContact({
+    firstName: "Dana",
+    lastName: "Whitlock",
+    mobileE164: "+12025550143",
+  });
 
   await addressBook!.removeContacts([personal.id, clientId]);
 
@@ -102,7 +113,9 @@ describe("notifications", () => {
   });
 
   test("the tap that launched the app opens its path", () => {
-    const response: any = { notification: { request: { content: { data: { path: "/inbox/1" } } } } };
+    const response: any = {
+      notification: { request: { content: { data: { path: "/inbox/1" } } } },
+    };
     jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(response);
     const openPath = jest.fn();
 
@@ -134,7 +147,9 @@ describe("consult mode", () => {
 
 describe("camera and microphone", () => {
   test("a denied camera is not opened", async () => {
-    jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: false } as any);
+    jest
+      .mocked(Camera.requestCameraPermissionsAsync)
+      .mockResolvedValueOnce({ granted: false } as any);
 
     expect(await captureVideoTrack()).toBe("denied");
     expect(mediaDevices.getUserMedia).not.toHaveBeenCalled();
@@ -150,7 +165,9 @@ describe("camera and microphone", () => {
     const track = await captureVideoTrack();
 
     expect(await rtcPlatform.switchCamera(track, "environment")).toBe(track);
-    expect(track.applyConstraints).toHaveBeenCalledWith(expect.objectContaining({ facingMode: "environment" }));
+    expect(track.applyConstraints).toHaveBeenCalledWith(
+      expect.objectContaining({ facingMode: "environment" }),
+    );
   });
 
   test("a track is released as well as stopped", async () => {

@@ -29,7 +29,7 @@ export interface Sharing {
   shareText?(text: string): Promise<void>;
 }
 
-export interface PhoneText {
+interface PhoneText {
   toE164: string;
   body: string;
   attachment?: { uri: string; fileName: string; contentType: string };
@@ -43,7 +43,7 @@ export interface DevicePhone {
   openDialer(e164: string): Promise<void>;
 }
 
-export type NotificationPermission = "granted" | "denied" | "undetermined" | "unsupported";
+type NotificationPermission = "granted" | "denied" | "undetermined" | "unsupported";
 
 export interface LocalNotification {
   /** A notification with the same id replaces the earlier one. */

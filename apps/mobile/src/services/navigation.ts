@@ -1,4 +1,5 @@
 import { type Href, router, usePathname } from "expo-router";
+import { useCallback } from "react";
 
 export const SECTION_NAMES = ["inbox", "clients", "video", "calls", "settings"] as const;
 export type SectionName = (typeof SECTION_NAMES)[number];
@@ -27,5 +28,8 @@ export function goBack(parentHref: Href): void {
 /** Opens a screen from a list. Beside the list, it replaces the current selection. */
 export function useOpenFromList(): (href: Href) => void {
   const hasSelection = useLocation().selectedId !== undefined;
-  return (href) => (hasSelection ? router.replace(href) : router.push(href));
+  return useCallback(
+    (href) => (hasSelection ? router.replace(href) : router.push(href)),
+    [hasSelection],
+  );
 }

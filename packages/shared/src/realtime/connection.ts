@@ -18,7 +18,7 @@ const MIN_PROBE_TIMEOUT_MS = SECOND_MS;
 const HANDSHAKE_RETRY_MS = SECOND_MS;
 
 /** `online` means that the server itself answered. `connecting` is only the initial state. */
-export type ConnectionStatus = "connecting" | "online" | "offline";
+type ConnectionStatus = "connecting" | "online" | "offline";
 
 export interface Connection<Protocol extends CommonProtocol> {
   store: StoreApi<{ status: ConnectionStatus }>;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-export type FacingMode = "user" | "environment";
+type FacingMode = "user" | "environment";
 export type TrackKind = "audio" | "video";
 
 /** `denied`: permission refused. `missing`: no such device, or it could not be started. */

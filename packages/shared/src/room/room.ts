@@ -11,7 +11,7 @@ import { createMesh, type RemotePeer } from "./mesh";
 
 const PRESENCE_INTERVAL_MS = 5 * SECOND_MS;
 
-export interface RoomState {
+interface RoomState {
   phase: "preview" | "joining" | "joined" | "closed";
   peers: RemotePeer[];
   /** Why the server closed the room; null when the user left. */

@@ -76,7 +76,7 @@ const birthDateSchema = z.iso
   // One day of tolerance covers practices that are ahead of UTC.
   .refine((date) => Date.parse(date) <= Date.now() + DAY_MS, "This date is in the future.");
 
-export const petInputSchema = z.object({
+const petInputSchema = z.object({
   id: idSchema.optional(),
   name: createNameSchema("Enter the pet's name."),
   species: speciesSchema,

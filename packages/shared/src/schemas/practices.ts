@@ -15,7 +15,6 @@ export const memberSchema = z.object({
 export type Member = z.infer<typeof memberSchema>;
 
 export const colleagueSchema = memberSchema.pick({ id: true, displayName: true, role: true });
-export type Colleague = z.infer<typeof colleagueSchema>;
 
 export const practiceSchema = recordSchema.extend({
   name: z.string(),

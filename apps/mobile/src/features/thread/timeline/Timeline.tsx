@@ -22,6 +22,9 @@ const SCROLL_BEHAVIOR = {
   animateAutoScrollToBottom: false,
 };
 
+/** FlashList's default on a device. In a browser its default is twice this, which slows opening. */
+const DRAW_DISTANCE = 250;
+
 const getItemKey = (item: TimelineItem): string => item.id;
 const getItemType = (item: TimelineItem): string => item.type;
 
@@ -80,6 +83,7 @@ export function Timeline({
         getItemType={getItemType}
         renderItem={renderTimelineItem}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+        drawDistance={DRAW_DISTANCE}
         onStartReachedThreshold={1}
         onStartReached={loadOlderPage}
         keyboardShouldPersistTaps="handled"

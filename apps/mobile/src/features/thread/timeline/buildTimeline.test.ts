@@ -10,7 +10,10 @@ const EMPTY_THREAD = {
   timezone: "America/New_York",
 };
 
-const createRecord = (id: string, createdAt = "2027-01-08T15:00:00.000Z"): any => ({ id, createdAt });
+const createRecord = (id: string, createdAt = "2027-01-08T15:00:00.000Z"): any => ({
+  id,
+  createdAt,
+});
 
 function listItemTypes(sources: Partial<Parameters<typeof buildTimeline>[0]>) {
   return buildTimeline({ ...EMPTY_THREAD, ...sources }).map(({ type }) => type);
@@ -33,7 +36,11 @@ test("messages, calls and sessions are merged by time", () => {
 });
 
 test("days change at the practice's midnight", () => {
-  const messages = ["2027-01-07T23:59:00.000Z", "2027-01-08T04:59:00.000Z", "2027-01-08T05:00:00.000Z"].map((createdAt) => createRecord(createdAt, createdAt));
+  const messages = [
+    "2027-01-07T23:59:00.000Z",
+    "2027-01-08T04:59:00.000Z",
+    "2027-01-08T05:00:00.000Z",
+  ].map((createdAt) => createRecord(createdAt, createdAt));
 
   expect(listItemTypes({ messages })).toEqual(["day", "message", "message", "day", "message"]);
 });
@@ -42,5 +49,10 @@ test("the unread mark precedes the first unread message", () => {
   const firstUnreadAt = "2027-01-08T16:00:00.000Z";
   const messages = [createRecord("a"), createRecord("b", firstUnreadAt)];
 
-  expect(listItemTypes({ messages, firstUnreadAt })).toEqual(["day", "message", "unread", "message"]);
+  expect(listItemTypes({ messages, firstUnreadAt })).toEqual([
+    "day",
+    "message",
+    "unread",
+    "message",
+  ]);
 });
