@@ -13,6 +13,7 @@ import sql from "sql-template-tag";
 import { expect, onTestFinished, test } from "vitest";
 
 import { createPhoneNumber, createScenario } from "../support/actors";
+import { getPhone } from "../support/phones";
 import { SERVER_BUNDLE, startServerProcess } from "../support/serverProcess";
 import { startSuiteStack } from "../support/suite";
 import { CLINICAL_NOTE, createWorld, SMS_BODY } from "./support/world";
@@ -36,6 +37,30 @@ test("two servers can start at once on an empty database", async () => {
   const databaseUrl = await createEmptyDatabase();
   const servers = await Promise.all([startServerOn(databaseUrl), startServerOn(databaseUrl)]);
   expect(await Promise.all(servers.map((server) => server.stopProcess("SIGTERM")))).toEqual([0, 0]);
+});
+
+test("jobs go on after the database fails to record one's result", async () => {
+  const { vet, client } = await createScenario(stack);
+  await stack.waitForDueJobs();
+  for (const statement of [
+    sql`CREATE SEQUENCE completion_count`,
+    sql`CREATE FUNCTION fail_once() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+      ASSERT nextval('completion_count') > 1; RETURN OLD; END $$`,
+    sql`CREATE TRIGGER fail_once BEFORE DELETE ON graphile_worker._private_jobs
+      FOR EACH ROW EXECUTE FUNCTION fail_once()`,
+  ]) {
+    await stack.context.db.execute(statement);
+  }
+
+  for (const body of ["First", "Second"]) {
+    await vet.sendMessage(client, { body });
+    await stack.waitForDueJobs();
+  }
+
+  expect(getPhone(stack, client).listTexts()).toMatchObject([
+    { body: "First" },
+    { body: "Second" },
+  ]);
 });
 
 test("a missing setting stops the start with its name", async () => {

@@ -110,6 +110,7 @@ function createTextRoutes(state: TelephonyState): Router {
         void response.json(toTextResource(getResource(state.texts, request, response))),
     )
     .get("/Messages/:sid/Media.json", (request, response) => {
+      applyMediaFault(state);
       const { media } = getResource(state.texts, request, response);
       response.json({
         media_list: media.map(({ sid, contentType }) => ({
@@ -118,6 +119,12 @@ function createTextRoutes(state: TelephonyState): Router {
         })),
       });
     });
+}
+
+function applyMediaFault({ faults }: TelephonyState): void {
+  if (faults.mediaNotFoundCount === 0) return;
+  faults.mediaNotFoundCount -= 1;
+  throw new ProviderRefusal(20404, 404);
 }
 
 function createCallRoutes(state: TelephonyState): Router {
@@ -172,10 +179,7 @@ function createAccountRoutes(state: TelephonyState, mediaHostUrl: string): Route
       });
     })
     .get("/Media/:sid", (request, response) => {
-      if (state.faults.mediaNotFoundCount > 0) {
-        state.faults.mediaNotFoundCount -= 1;
-        throw new ProviderRefusal(20404, 404);
-      }
+      applyMediaFault(state);
       response.redirect(307, `${mediaHostUrl}/${request.params.sid}`);
     });
 }

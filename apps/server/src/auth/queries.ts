@@ -133,3 +133,13 @@ export function listMembersToVerify(
     FROM members
     WHERE encrypted_refresh_token IS NOT NULL AND membership_verified_at <= ${verifiedBefore}`);
 }
+
+export async function saveRefreshToken(
+  db: Database,
+  networkMemberId: string,
+  encryptedRefreshToken: string,
+): Promise<void> {
+  await db.execute(sql`
+    UPDATE members SET encrypted_refresh_token = ${encryptedRefreshToken}
+    WHERE network_member_id = ${networkMemberId}`);
+}

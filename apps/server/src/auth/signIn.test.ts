@@ -67,14 +67,14 @@ describe("signing in", () => {
     const other = await authorizeWithNetwork(stack, createNetworkAccount(stack).email);
     await expect(
       anonymousApi.sendRequest(authApi.finishSignIn, { body: { ...other, code: victim.code } }),
-    ).rejects.toMatchObject({ status: 401 });
+    ).rejects.toMatchObject({ status: 403 });
   });
 
   test("accepts an attempt only once", async () => {
     const body = await authorizeWithNetwork(stack, createNetworkAccount(stack).email);
     await anonymousApi.sendRequest(authApi.finishSignIn, { body });
     await expect(anonymousApi.sendRequest(authApi.finishSignIn, { body })).rejects.toMatchObject({
-      status: 401,
+      status: 403,
     });
   });
 

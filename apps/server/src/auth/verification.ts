@@ -4,7 +4,12 @@ import { addDays, subDays } from "date-fns";
 import type { Context } from "../context";
 import { bindInvitations, upsertMember } from "../practices/memberQueries";
 import type { NetworkProfile } from "../providers/network";
-import { deleteMemberCredentials, extendTokens, listMembersToVerify } from "./queries";
+import {
+  deleteMemberCredentials,
+  extendTokens,
+  listMembersToVerify,
+  saveRefreshToken,
+} from "./queries";
 
 const TOKEN_LIFETIME_DAYS = 14;
 
@@ -50,6 +55,8 @@ export async function verifyMemberships(context: Context): Promise<void> {
       const profile = await network.exchangeRefreshToken(
         secrets.decryptText("refresh_token", encryptedRefreshToken),
         networkMemberId,
+        (token) =>
+          saveRefreshToken(db, networkMemberId, secrets.encryptText("refresh_token", token)),
       );
       if (profile) await applyNetworkProfile(context, profile);
       else await revokeMember(context, networkMemberId);

@@ -65,6 +65,23 @@ test("the other member is rung again when one's voicemail answers", async () => 
   expect(first.listLegs()).toHaveLength(1);
 });
 
+test("a repeated result of the first round does not end a call that the second connected", async () => {
+  const { practice, clientPhone, addCallTaker, listCalls } = await createSwitchboard();
+  const [first, second] = [await addCallTaker(), await addCallTaker()];
+  const resultDeliveries: (() => Promise<string>)[] = [];
+  stack.telephony.state.faults.interceptWebhook = ({ url }, deliverWebhook) => {
+    if (url.includes("incoming/result")) resultDeliveries.push(deliverWebhook);
+    return deliverWebhook();
+  };
+  clientPhone.callPractice(practice);
+  await first.divertToVoicemail();
+  await waitUntil(() => second.listLegs().length === 2);
+  await second.acceptCall();
+  await expect.poll(listCalls).toMatchObject([{ status: "answered" }]);
+  await resultDeliveries[0]!();
+  expect(await listCalls()).toMatchObject([{ outcome: null }]);
+});
+
 test("a completed dial without a key press is missed and goes to voicemail", async () => {
   const { practice, clientPhone, addCallTaker, listCalls } = await createSwitchboard();
   const taker = await addCallTaker();

@@ -133,6 +133,10 @@ export async function acceptCall({
 
 export async function recordRingResult(step: CallStep): Promise<string> {
   const { transaction, account, call, event, dialRound } = step;
+  const pickups = await listPickups(transaction, call.id);
+  // A repeated callback of an earlier round must not end the call that a later round connected.
+  if (pickups.some((pickup) => pickup.memberId === call.memberId && pickup.dialRound > dialRound))
+    return renderResponse();
   // Without a whisper there is no key press, so a member cannot be told from their voicemail.
   const isUnverifiedPickup = !account.supportsWhisper && event.dialedLeg.outcome === "completed";
   const hasCallerHungUp = event.leg.outcome !== null;
@@ -147,8 +151,6 @@ export async function recordRingResult(step: CallStep): Promise<string> {
     return renderResponse(HANGUP);
   }
   // Any pick-up cancels the other legs, so those members have not had their chance to answer.
-  const hadPickup = (await listPickups(transaction, call.id)).some(
-    (pickup) => pickup.dialRound === dialRound,
-  );
+  const hadPickup = pickups.some((pickup) => pickup.dialRound === dialRound);
   return hadPickup ? ringMembers({ ...step, dialRound: dialRound + 1 }) : offerVoicemail(step);
 }

@@ -115,7 +115,7 @@ export async function hangUpCall(
   if (call.providerCallId) {
     const { telephony } = await connectProvider(scope);
     await telephony
-      .hangUpCall(call.providerCallId)
+      .hangUpCall(call.providerCallId, call.direction === "out" && !call.dialedAt)
       .catch(() => Promise.reject(createError("provider_unavailable")));
   }
   return changeCall(scope, callId, (transaction, current) => {

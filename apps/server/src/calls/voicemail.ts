@@ -60,6 +60,6 @@ export async function downloadVoicemail(
   { callId, url, isLastAttempt }: JobInput<"downloadVoicemail">,
 ): Promise<void> {
   if ((await getCall(scope, callId)).voicemailDownload !== "pending") return;
-  const mediaId = await storeProviderMedia(scope, { url, contentType: "" }, isLastAttempt);
+  const mediaId = await storeProviderMedia(scope, () => ({ url, contentType: "" }), isLastAttempt);
   await writePractice(scope, (transaction) => setVoicemail(transaction, callId, mediaId));
 }

@@ -1,12 +1,30 @@
 import { clientsApi } from "@longlead/shared/api/clients";
 import { companionApi } from "@longlead/shared/api/companion";
 import { conversationsApi } from "@longlead/shared/api/conversations";
-import { createPhoneNumber, createScenario, linkCompanion } from "@longlead/test/support/actors";
+import {
+  createPhoneNumber,
+  createScenario,
+  createStaff,
+  linkCompanion,
+  SUPPORT_STAFF,
+} from "@longlead/test/support/actors";
 import { getPhone } from "@longlead/test/support/phones";
 import { startSuiteStack } from "@longlead/test/support/suite";
 import { describe, expect, test } from "vitest";
 
 const stack = await startSuiteStack();
+
+test("support staff cannot turn a confirmed pet into another animal", async () => {
+  const { practice, vet, client } = await createScenario(stack);
+  await vet.confirmVcpr(client);
+  const { api } = await createStaff(stack, practice, SUPPORT_STAFF);
+  const pets = [{ id: client.pets[0]!.id, name: "Milo", species: "cat" as const }];
+  await expect(
+    api.sendRequest(clientsApi.updateClient, { id: client.id, body: { pets } }),
+  ).rejects.toMatchObject({
+    fields: { "pets.0.name": expect.stringContaining("Only a vet") },
+  });
+});
 
 describe("adding a client", () => {
   test("stores a typed number as E.164", async () => {

@@ -16,7 +16,9 @@ export const clientRoutes = [
   defineRoute(clientsApi.listClients, ({ scope, query }) => listClients(scope, query)),
   defineRoute(clientsApi.createClient, ({ scope, body }) => createClient(scope, body)),
   defineRoute(clientsApi.getClient, ({ scope, id }) => getClient(scope, id)),
-  defineRoute(clientsApi.updateClient, ({ scope, id, body }) => updateClient(scope, id, body)),
+  defineRoute(clientsApi.updateClient, ({ scope, caller, id, body }) =>
+    updateClient(scope, caller, id, body),
+  ),
   defineRoute(clientsApi.deleteClient, ({ scope, id }) => deleteClient(scope, id)),
   defineRoute(clientsApi.mergeClient, ({ scope, id, body }) =>
     mergeUnknownClient(scope, id, body.targetClientId),

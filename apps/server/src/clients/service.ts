@@ -14,8 +14,10 @@ import type {
 
 import { writePractice } from "../changes/service";
 import { replaceCompanionAccess } from "../companion/access";
-import type { PracticeScope, Transaction } from "../context";
+import type { MemberCaller, PracticeScope, Transaction } from "../context";
 import { archiveConversation, moveConversation } from "../conversations/queries";
+import { findOldestQueuedText } from "../messages/outgoing/queries";
+import { scheduleDispatch } from "../messages/outgoing/status";
 import { getPractice } from "../practices/queries";
 import { closeSessions } from "../sessions/lifecycle";
 import {
@@ -99,8 +101,23 @@ function applyPetChanges(client: Client, { pets, knownPetIds }: ClientUpdate): P
   return [...resolvePets(pets, matchablePets), ...unseenPets];
 }
 
+/** Editing a confirmed pet into another animal would carry its relationship past the gate. */
+function assertConfirmedPetsUnchanged(pets: PetValues[], currentPets: Pet[]): void {
+  const changedIndex = pets.findIndex(({ id, name, species }) =>
+    currentPets.some(
+      (pet) => pet.id === id && pet.vcpr && (pet.name !== name || pet.species !== species),
+    ),
+  );
+  if (changedIndex >= 0)
+    throw createFieldError(
+      `pets.${changedIndex}.name`,
+      "Only a vet can change the name or species of a pet with a confirmed relationship.",
+    );
+}
+
 export function updateClient(
   scope: PracticeScope,
+  editor: MemberCaller,
   clientId: string,
   update: ClientUpdate,
 ): Promise<Client> {
@@ -112,6 +129,7 @@ export function updateClient(
       ? typedNumber
       : await parseUniqueMobile(transaction, typedNumber, clientId);
     const pets = applyPetChanges(client, update);
+    if (editor.member.role !== "vet") assertConfirmedPetsUnchanged(pets, client.pets);
 
     await saveClients(transaction, [
       {
@@ -168,6 +186,8 @@ export function mergeUnknownClient(
       });
     }
     await moveConversation(transaction, source.conversationId, target.conversationId);
+    if (await findOldestQueuedText(transaction, target.conversationId))
+      await scheduleDispatch(transaction, target.conversationId);
     await removeClient(transaction, source);
     await saveClients(transaction, [{ ...target, mobileE164: source.mobileE164 }]);
     await replaceCompanionAccess(transaction, target.id, null);

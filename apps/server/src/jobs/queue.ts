@@ -12,7 +12,7 @@ interface JobPayloads {
   pollTextStatus: { attemptId: string; pollIndex: number };
   sweepIncomingTexts: object;
   nudgeClient: { conversationId: string };
-  downloadAttachment: { messageId: string; media: TextMedia };
+  downloadAttachment: { messageId: string; media: TextMedia; partIndex: number };
   downloadVoicemail: { callId: string; url: string };
   reconcileCall: { callId: string };
   settleSession: { sessionId: string };

@@ -84,6 +84,8 @@ export function startJobRunner(
       concurrency: WORKER_COUNT,
       pollInterval: POLL_INTERVAL_MS,
       noHandleSignals: true,
+      // Without batching, a failure to record a job's result is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       taskList: buildTaskList(context, handlers),
       parsedCronItems: parseCronItems(
         Object.entries(handlers.recurringJobs).map(([task, { cron }]) => ({

@@ -4,7 +4,7 @@ import { addHours } from "date-fns";
 
 import type { Caller, Context, PracticeScope } from "../context";
 import { connectProvider } from "../practices/providerAccounts";
-import type { TextMedia } from "../providers/telephony/types";
+import type { Telephony, TextMedia } from "../providers/telephony/types";
 import { processMedia, wrapAsFile } from "./processing";
 import { getMediaFile, insertMedia, type MediaFile } from "./queries";
 
@@ -46,12 +46,13 @@ export async function storeUpload(
 /** Returns the media id. Throws so that the job is retried, and returns null after its last attempt. */
 export async function storeProviderMedia(
   scope: PracticeScope,
-  { url, contentType }: TextMedia,
+  locateMedia: (telephony: Telephony) => TextMedia | Promise<TextMedia>,
   isLastAttempt: boolean,
 ): Promise<string | null> {
-  if (!url) return null;
   try {
-    const bytes = await (await connectProvider(scope)).telephony.downloadMedia(url);
+    const { telephony } = await connectProvider(scope);
+    const { url, contentType } = await locateMedia(telephony);
+    const bytes = await telephony.downloadMedia(url);
     const media = await processMedia(bytes, MAX_INCOMING_AUDIO_SECONDS).catch(() =>
       wrapAsFile(bytes, contentType),
     );

@@ -50,6 +50,13 @@ describe("app chat", () => {
       .toMatchObject([{ id, status: "delivered" }]);
   });
 
+  test("does not replace a text that the composer showed", async () => {
+    const { vet, client } = await createChat();
+    await expect(vet.sendMessage(client, { sentAs: "practice" })).rejects.toMatchObject({
+      code: "identity_changed",
+    });
+  });
+
   test("is refused for a client who is not linked", async () => {
     const { vet, client } = await createScenario(stack);
     await expect(vet.sendMessage(client, { channel: "app" })).rejects.toMatchObject({

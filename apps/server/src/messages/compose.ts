@@ -67,6 +67,7 @@ export async function queueOutgoingMessage(
   const practice = await getPractice(transaction);
   const route = resolveMessageRoute(practice, client, outgoing.channel ?? "app");
   if (route.channel === "sms") assertTextable(practice, client, route, outgoing);
+  else if (!outgoing.channel && outgoing.displayed?.sentAs) throw createError("identity_changed");
 
   const message = await insertMessage(transaction, {
     ...outgoing,

@@ -55,6 +55,12 @@ test("cancelling releases the claim", async () => {
   expect((await claimText()).toE164).toBe(client.mobileE164);
 });
 
+test("it cannot be discarded while a phone has it open", async () => {
+  const { claimText, reportResult } = await createDeviceText();
+  await claimText();
+  await expect(reportResult("discarded")).rejects.toMatchObject({ status: 409 });
+});
+
 test("confirming makes it sent, not delivered", async () => {
   const { claimText, reportResult } = await createDeviceText();
   await claimText();

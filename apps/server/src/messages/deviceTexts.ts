@@ -21,6 +21,12 @@ async function getOwnMessage(
   return message;
 }
 
+function createAlreadyOpenedError(): Error {
+  return createError("wrong_state", {
+    message: "This text has already been opened or sent on one of your devices.",
+  });
+}
+
 export function claimDeviceText(
   scope: PracticeScope,
   memberId: string,
@@ -29,11 +35,8 @@ export function claimDeviceText(
 ): Promise<DeviceText> {
   return writePractice(scope, async (transaction) => {
     const message = await getOwnMessage(transaction, memberId, messageId);
-    if (!isPendingDeviceText(message) || message.claimedByDeviceId) {
-      throw createError("wrong_state", {
-        message: "This text has already been opened or sent on one of your devices.",
-      });
-    }
+    if (!isPendingDeviceText(message) || message.claimedByDeviceId)
+      throw createAlreadyOpenedError();
     const client = await getConversationClient(transaction, message.conversationId);
     if (client.deletedAt) throw createError("client_deleted");
     if (client.optOutKeyword) throw createError("opted_out");
@@ -57,6 +60,7 @@ export function reportDeviceText(
     if (result === "cancelled") {
       await setDeviceClaim(transaction, messageId, null);
     } else if (result === "discarded") {
+      if (message.claimedByDeviceId) throw createAlreadyOpenedError();
       await changeMessageStatus(transaction, message, {
         status: "failed",
         failureReason: "discarded",

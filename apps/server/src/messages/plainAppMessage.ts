@@ -49,9 +49,9 @@ function buildStoredMessage(
 export async function sendPlainAppMessage(
   { db, practiceId, clock, bus }: PracticeScope,
   sender: MemberCaller,
-  { id, conversationId, body, mediaId, channel }: MessageInput,
+  { id, conversationId, body, mediaId, channel, sentAs }: MessageInput,
 ): Promise<Message | undefined> {
-  if (mediaId || !body?.trim() || (channel ?? "app") !== "app") return undefined;
+  if (mediaId || sentAs || !body?.trim() || (channel ?? "app") !== "app") return undefined;
   const conversation = await insertIfClientLinked(
     { db, practiceId, now: clock.getDate() },
     {

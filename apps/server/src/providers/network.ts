@@ -26,9 +26,11 @@ interface Authorization {
 export interface ProfessionalNetwork {
   buildAuthorizationUrl(authorization: Authorization): Promise<string>;
   exchangeCode(code: string, authorization: Authorization): Promise<NetworkProfile | null>;
+  /** `saveRotatedToken` runs first, because the old token is spent even if a later step fails. */
   exchangeRefreshToken(
     refreshToken: string,
     networkMemberId: string,
+    saveRotatedToken: (refreshToken: string) => Promise<void>,
   ): Promise<NetworkProfile | null>;
 }
 
@@ -61,6 +63,9 @@ export function createOidcNetwork(settings: Settings): ProfessionalNetwork {
       ? await oidc.fetchUserInfo(configuration, tokens.access_token, subject)
       : {};
     const claims: Record<string, unknown> = { ...tokens.claims(), ...userInfo };
+    // A refresh need not return an ID token, which may be the only place that has the claim.
+    if (!tokens.id_token && !(settings.NETWORK_STATUS_CLAIM in claims))
+      throw new Error(`The network returned no ${settings.NETWORK_STATUS_CLAIM} claim`);
     const readText = (name: string): string | null => {
       const value = claims[name];
       return typeof value === "string" ? removeUnstorableCharacters(value).trim() || null : null;
@@ -124,10 +129,11 @@ export function createOidcNetwork(settings: Settings): ProfessionalNetwork {
       return tokens && subject ? readProfile(tokens, subject) : null;
     },
 
-    async exchangeRefreshToken(refreshToken, networkMemberId) {
+    async exchangeRefreshToken(refreshToken, networkMemberId, saveRotatedToken) {
       const tokens = await oidc
         .refreshTokenGrant(await getConfiguration(), refreshToken)
         .catch(ignoreRejectedGrant);
+      if (tokens?.refresh_token) await saveRotatedToken(tokens.refresh_token);
       return tokens && readProfile(tokens, networkMemberId);
     },
   };

@@ -4,7 +4,7 @@ import * as z from "zod";
 const ERROR_CATALOG = {
   malformed_request: [400, "The request could not be read."],
   unauthenticated: [401, "Please sign in again."],
-  sign_in_expired: [401, "That sign-in has expired. Please try again."],
+  sign_in_expired: [403, "That sign-in has expired. Please try again."],
   membership_required: [403, "A veterinary professional membership is required."],
   practice_access_denied: [403, "You are not a member of this practice."],
   vet_required: [403, "Only a vet can do this."],

@@ -184,6 +184,15 @@ describe("the sweep", () => {
     ]);
   });
 
+  test("recovers media whose list answers 404 at first", async () => {
+    const { practice, phone, listMessages } = await createTexting();
+    stack.telephony.state.faults.interceptWebhook = () => Promise.resolve("");
+    await phone.sendText(practice, "Look", [photo]);
+    stack.telephony.state.faults.mediaNotFoundCount = 1;
+    await stack.advanceClock(MINUTE_MS);
+    expect(await listMessages()).toMatchObject([{ body: "Look", mediaType: "image" }]);
+  });
+
   test("does not let an old STOP override a newer START", async () => {
     const { practice, vet, client, phone } = await createTexting();
     await stack.stopServer();

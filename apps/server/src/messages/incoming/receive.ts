@@ -14,6 +14,7 @@ import type { IncomingText } from "../../providers/telephony/wireSchemas";
 import { replyAfterHours } from "../afterHours";
 import { insertMessage } from "../insertQueries";
 import { hasIncomingText } from "../queries";
+import { removeLayoutParts } from "./attachments";
 
 const OPT_OUT_KEYWORDS = [
   "STOP",
@@ -62,7 +63,7 @@ export function receiveText(
       text.body,
       providerSentAt ?? transaction.now,
     );
-    const mediaParts = text.media.filter(({ contentType }) => !contentType.includes("smil"));
+    const mediaParts = removeLayoutParts(text.media);
 
     for (const [partIndex, media] of (mediaParts.length > 0 ? mediaParts : [undefined]).entries()) {
       const message = await insertMessage(transaction, {
@@ -86,7 +87,7 @@ export function receiveText(
         await enqueueJob(
           transaction,
           "downloadAttachment",
-          { messageId: message.id, media },
+          { messageId: message.id, media, partIndex },
           { maxAttempts: MAX_DOWNLOAD_ATTEMPTS },
         );
     }

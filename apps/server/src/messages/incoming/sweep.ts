@@ -5,12 +5,7 @@ import type { Context, PracticeScope } from "../../context";
 import { enqueueJob } from "../../jobs/queue";
 import { advanceSweepWatermark, connectProvider } from "../../practices/providerAccounts";
 import { getPractice, listPractices } from "../../practices/queries";
-import {
-  type ProviderText,
-  type Telephony,
-  TelephonyError,
-  type TextMedia,
-} from "../../providers/telephony/types";
+import type { ProviderText, Telephony, TextMedia } from "../../providers/telephony/types";
 import { hasIncomingText } from "../queries";
 import { receiveText } from "./receive";
 
@@ -29,14 +24,13 @@ export async function scheduleTextSweeps({ db, clock }: Context): Promise<void> 
   }
 }
 
-/** Where the provider will not list the parts, one unreachable part shows staff that it was an MMS. */
+/** Parts that the provider cannot list now get an empty `url`, which their download job resolves. */
 async function listMedia(telephony: Telephony, text: ProviderText): Promise<TextMedia[]> {
   if (text.mediaCount === 0) return [];
-  return telephony.listTextMedia(text.providerId).catch((error: unknown) => {
-    if (error instanceof TelephonyError && error.kind === "rejected")
-      return [{ url: "", contentType: "" }];
-    throw error;
-  });
+  const parts = await telephony.listTextMedia(text.providerId).catch(() => []);
+  return parts.length > 0
+    ? parts
+    : Array.from({ length: text.mediaCount }, () => ({ url: "", contentType: "" }));
 }
 
 export async function sweepIncomingTexts(scope: PracticeScope): Promise<void> {

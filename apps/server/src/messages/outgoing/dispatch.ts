@@ -19,6 +19,8 @@ import { changeMessageStatus, scheduleDispatch } from "./status";
 const RECHECK_DELAY_MS = 2 * SECOND_MS;
 /** After a timeout the provider may still be processing the request, so the wait is longer. */
 const TIMEOUT_RECHECK_DELAY_MS = 20 * SECOND_MS;
+/** A text may be missing from the provider's list for this long after it was accepted. */
+const LIST_LAG_MS = 9 * SECOND_MS;
 const MAX_CLOCK_SKEW_SECONDS = 60;
 
 function postponeStep(
@@ -95,6 +97,10 @@ async function lookUpAttempt(
   step: DispatchStep,
 ): Promise<void> {
   const { text, attempt } = step;
+  const remainingLagMs = Math.max(
+    0,
+    attempt.startedAt.getTime() + LIST_LAG_MS - scope.clock.getDate().getTime(),
+  );
   try {
     const since = subSeconds(attempt.startedAt, MAX_CLOCK_SKEW_SECONDS);
     const { texts, isComplete } = await telephony.listTexts({
@@ -110,7 +116,8 @@ async function lookUpAttempt(
     const match = candidates.find(({ body }) => body.trim() === text.body.trim());
 
     if (match) await applyReceipt(scope, attempt.id, match);
-    else if (isComplete && candidates.length === 0) await postponeStep(scope, step, 0, true);
+    else if (isComplete && candidates.length === 0)
+      await postponeStep(scope, step, remainingLagMs, remainingLagMs === 0);
     // A provider may rewrite a body, so an unexplained text to this client could be ours.
     else await markUnconfirmed(scope, step);
   } catch (error) {

@@ -2,10 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import type { StandInText } from "@longlead/dev/standIns/telephony/state";
 import { postWebhook } from "@longlead/dev/standIns/telephony/webhooks";
+import { clientsApi } from "@longlead/shared/api/clients";
 import { messagesApi } from "@longlead/shared/api/messages";
 import { MINUTE_MS, SECOND_MS } from "@longlead/shared/durations";
 import type { Message } from "@longlead/shared/schemas/messages";
-import { createScenario } from "@longlead/test/support/actors";
+import { createPhoneNumber, createScenario } from "@longlead/test/support/actors";
 import { getPhone } from "@longlead/test/support/phones";
 import { connectRecordingSocket } from "@longlead/test/support/sockets";
 import { startSuiteStack } from "@longlead/test/support/suite";
@@ -132,8 +133,37 @@ describe("a provider fault", () => {
     await waitForStatus(await vet.sendMessage(client, { body: "OK" }), "delivered");
     state.faults.sendFaults.push("server_error");
     await vet.sendMessage(client, { body: "OK" });
-    await stack.advanceClock(3 * SECOND_MS);
+    await stack.advanceClock(10 * SECOND_MS);
     expect(phone.listTexts()).toHaveLength(2);
+  });
+
+  test("does not resend a text that the provider's list shows late", async () => {
+    const { vet, client, phone } = await createTexting();
+    state.faults.interceptWebhook = dropWebhook;
+    state.faults.sendFaults.push("drop_after_accept");
+    await vet.sendMessage(client);
+    const unlistedText = await waitUntil(() => phone.listTexts()[0]);
+    state.texts.splice(state.texts.indexOf(unlistedText), 1);
+    await stack.advanceClock(3 * SECOND_MS);
+    state.texts.push(unlistedText);
+    await stack.advanceClock(10 * SECOND_MS);
+    expect(phone.listTexts()).toEqual([unlistedText]);
+  });
+
+  test("does not strand a text whose unknown client is merged meanwhile", async () => {
+    const { practice, vet, client } = await createTexting();
+    const phone = getPhone(stack, { mobileE164: createPhoneNumber() });
+    await phone.sendText(practice, "This is my new number.");
+    const unknown = (await vet.getInbox()).clients[0]!;
+    state.faults.sendFaults.push("throttle");
+    await vet.sendMessage(unknown);
+    await stack.waitForDueJobs();
+    await vet.api.sendRequest(clientsApi.mergeClient, {
+      id: unknown.id,
+      body: { targetClientId: client.id },
+    });
+    await stack.advanceClock(3 * SECOND_MS);
+    expect(phone.listTexts()).toHaveLength(1);
   });
 
   test("keeps the order within a conversation", async () => {

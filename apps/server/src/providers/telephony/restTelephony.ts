@@ -106,14 +106,13 @@ export function createRestTelephony(account: ProviderAccount): Telephony {
       return list.calls.filter((call) => call.parentCallId === providerCallId);
     },
 
-    async hangUpCall(providerCallId) {
+    async hangUpCall(providerCallId, mayBeRinging) {
+      const setStatus = (status: string): Promise<unknown> =>
+        requestResource(z.unknown(), getCallPath(providerCallId), buildForm({ Status: status }));
+      // `canceled` misses a call that was just answered, so `completed` always follows.
+      if (mayBeRinging) await setStatus("canceled").catch(() => undefined);
       try {
-        // `completed` ends a call in any state, whereas `canceled` misses one that was just answered.
-        await requestResource(
-          z.unknown(),
-          getCallPath(providerCallId),
-          buildForm({ Status: "completed" }),
-        );
+        await setStatus("completed");
       } catch (error) {
         if (!(error instanceof TelephonyError && error.providerCode === CALL_ALREADY_OVER_CODE))
           throw error;

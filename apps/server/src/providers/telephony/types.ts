@@ -89,7 +89,7 @@ export interface Telephony {
   getCall(providerCallId: string): Promise<CallLeg>;
   listChildCalls(providerCallId: string): Promise<CallLeg[]>;
   /** Resolves also when the call is already over. */
-  hangUpCall(providerCallId: string): Promise<void>;
+  hangUpCall(providerCallId: string, mayBeRinging: boolean): Promise<void>;
   readSetup(): Promise<ProviderSetup>;
 }
 
