@@ -16,7 +16,12 @@ const config: ExpoConfig = {
   orientation: "default",
   userInterfaceStyle: "automatic",
   icon: `${__dirname}/assets/icon.png`,
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    // Keeps a consult's sound while the vet looks something up in another app.
+    infoPlist: { UIBackgroundModes: ["audio"] },
+  },
   android: {
     package: APPLICATION_ID,
     // A restored copy of the encrypted storage would have no key.

@@ -14,6 +14,7 @@ export function createPhoneStandIn(controlUrl: string): DevicePhone {
   }
 
   return {
+    canPlaceCalls: true,
     canSendText: () => Promise.resolve(true),
     openDialer: (to) => postFromOwnPhone("calls", { to }),
     async composeText({ toE164, body, attachment }) {

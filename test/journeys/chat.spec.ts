@@ -393,6 +393,21 @@ test.describe("voice and clips", () => {
     await expect(getButton(page, "Remove attachment")).toBeHidden();
   });
 
+  test("leaving the thread keeps a recording in its draft", async ({
+    scenario: { vet, client },
+    openConsole,
+  }) => {
+    await vet.sendMessage(client);
+    const page = await openConsole(vet);
+    await pressButton(page, /^Dana/);
+    await pressButton(page, "Record voice message");
+    await waitForRecordedSeconds(page, 1);
+    await page.goBack();
+    await expect.poll(() => countLiveTracks(page)).toBe(0);
+    await pressButton(page, /^Dana/);
+    await expect(getButton(page, "Remove attachment")).toBeVisible();
+  });
+
   test("the level meter moves with the sound", async ({
     scenario: { vet, client },
     openConsole,

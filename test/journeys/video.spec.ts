@@ -292,6 +292,22 @@ test.describe("the call", () => {
     await expect(companion.getByLabel(/^Video of/)).toHaveCount(1);
   });
 
+  test("asks before another client's banner takes the vet away", async ({
+    scenario: { vet, client },
+    openConsole,
+    openCompanion,
+  }) => {
+    const nextClient = await vet.addClient({ firstName: "Owen" });
+    for (const owner of [client, nextClient]) await vet.confirmVcpr(owner);
+    await vet.bookSession(nextClient);
+    const page = await openConsole(vet, `/consult/${(await vet.bookSession(client)).id}`);
+    await pressButton(page, "Join consult");
+    await joinAsClient(await openCompanion(nextClient));
+    await pressButton(page, "Go to consult");
+    await pressInDialog(page, "Stay");
+    await expect(getButton(page, "End")).toBeVisible();
+  });
+
   test("keeps its connection when the device rotates", async ({ call: { page } }) => {
     await page.setViewportSize(VIEWPORTS.phone);
     await expectMovingPicture(page, "Dana Whitlock");

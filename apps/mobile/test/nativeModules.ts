@@ -12,6 +12,7 @@ jest.mock("react-native-nitro-modules", () => ({}));
 jest.mock("react-native-webrtc", () => jest.requireActual("./webRtc"));
 jest.mock("react-native-incall-manager", () => ({ start: jest.fn(), stop: jest.fn() }));
 jest.mock("expo-contacts", () => jest.requireActual("./contacts"));
+jest.mock("expo-device", () => ({ DeviceType: { PHONE: 1, TABLET: 2 }, deviceType: 2 }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock("expo-sms", () => ({
   isAvailableAsync: async () => true,
@@ -39,7 +40,8 @@ jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: async () => ({ status: "granted" }),
+  PermissionStatus: { DENIED: "denied" },
+  getPermissionsAsync: jest.fn(async () => ({ status: "granted" })),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),

@@ -36,6 +36,7 @@ export function createCompanion(
     { createStore, get, set, del, clear },
     `longlead-companion-${conversationId}`,
   );
+  const drafts = createDrafts(storage);
   const typing = createTypingTracker();
 
   function handleAccessLoss(): void {
@@ -98,12 +99,13 @@ export function createCompanion(
     history,
     outbox,
     typing,
-    drafts: createDrafts(storage),
+    drafts,
     open() {
       const listeners = new AbortController();
       const { signal } = listeners;
       addEventListener("online", () => connection.probeServer(), { signal });
       addEventListener("storage", () => outbox.reloadEntries(), { signal });
+      addEventListener("storage", () => drafts.reloadDrafts(), { signal });
       document.addEventListener(
         "visibilitychange",
         () => !document.hidden && connection.probeServer(),

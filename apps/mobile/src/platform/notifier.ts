@@ -28,8 +28,15 @@ async function ensureChannel(): Promise<void> {
 }
 
 export const notifier: Notifier = {
-  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
   dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
+
+  async getPermission() {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 reports `denied` before it has asked at all.
+    return status === Notifications.PermissionStatus.DENIED && canAskAgain
+      ? "undetermined"
+      : status;
+  },
 
   async requestPermission() {
     await ensureChannel();

@@ -5,6 +5,7 @@ function openLink(href: string): void {
 }
 
 export const devicePhone: DevicePhone = {
+  canPlaceCalls: true,
   // An sms: link carries no attachment, and a desktop browser has nothing to open it with.
   canSendText: (hasAttachment) =>
     Promise.resolve(!hasAttachment && /iPhone|Android.*Mobile/.test(navigator.userAgent)),

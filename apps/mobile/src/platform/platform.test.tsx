@@ -91,6 +91,11 @@ test("the SMS composer gets a URI that the messaging app can read", async () => 
   });
 });
 
+test("a tablet does not text or call, even when its system could", async () => {
+  expect(await devicePhone.canSendText(false)).toBe(false);
+  expect(devicePhone.canPlaceCalls).toBe(false);
+});
+
 test("removing contacts spares an entry that Longlead did not create", async () => {
   const personal = await Contact.create({ givenName: "Mum" });
   const clientId = await addressBook!.addContact({
@@ -110,6 +115,14 @@ describe("notifications", () => {
 
     expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
     expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("a permission that can still be requested is undetermined", async () => {
+    jest
+      .mocked(Notifications.getPermissionsAsync)
+      .mockResolvedValueOnce({ status: "denied", canAskAgain: true } as any);
+
+    expect(await notifier.getPermission()).toBe("undetermined");
   });
 
   test("the tap that launched the app opens its path", () => {

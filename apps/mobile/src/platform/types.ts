@@ -37,6 +37,7 @@ interface PhoneText {
 
 /** The member's own phone: its SMS composer and its dialer. */
 export interface DevicePhone {
+  canPlaceCalls: boolean;
   canSendText(hasAttachment: boolean): Promise<boolean>;
   /** Only iOS reports `sent` or `cancelled`. */
   composeText(text: PhoneText): Promise<"sent" | "cancelled" | "unknown">;

@@ -13,6 +13,7 @@ export const installationStorage = deviceStorage.openStorage("installation");
 const deviceStateSchema = z.object({
   deviceId: z.string().default(() => createUuid()),
   mutedAlertKinds: z.array(z.string()).default([]),
+  hasRequestedNotifications: z.boolean().default(false),
   hasSeenMobileTextNote: z.boolean().default(false),
 });
 type DeviceState = z.infer<typeof deviceStateSchema>;

@@ -44,7 +44,11 @@ export async function toggleVoicePlayback(uri: string): Promise<void> {
 
   await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
   claimPlayback(uri);
-  const player = createAudioPlayer({ uri }, { updateInterval: PROGRESS_INTERVAL_MS });
+  // By default iOS deactivates the audio session just after a pause, also under a new recording.
+  const player = createAudioPlayer(
+    { uri },
+    { updateInterval: PROGRESS_INTERVAL_MS, keepAudioSessionActive: true },
+  );
   const subscription = player.addListener("playbackStatusUpdate", (status) => {
     if (status.didJustFinish) stopPlayback();
     else usePlaybackStore.setState({ positionSec: status.currentTime });

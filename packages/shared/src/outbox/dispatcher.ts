@@ -21,6 +21,7 @@ export interface OutboxTransport {
 export interface Dispatcher {
   setOnline(isOnline: boolean): void;
   dispatchQueued(): void;
+  holdEntry(id: string): () => void;
 }
 
 /** Sends one entry at a time within a conversation, and conversations independently. */
@@ -30,6 +31,7 @@ export function createDispatcher(
 ): Dispatcher {
   const { attachments, transport, getTime } = options;
   const activeConversationIds = new Set<string>();
+  const heldEntryIds = new Set<string>();
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   /** Exists while online; aborting it cancels the uploads of a lost connection. */
   let onlineController: AbortController | null = null;
@@ -65,7 +67,7 @@ export function createDispatcher(
     }
     if (head.attachment && !head.mediaId)
       await uploadAttachment(head.id, head.attachment.fileName, signal);
-    if (signal.aborted) return;
+    if (signal.aborted || heldEntryIds.has(head.id)) return;
 
     const entry = repository.updateEntry(head.id, { mayBeOnServer: true });
     if (!entry) return;
@@ -98,7 +100,7 @@ export function createDispatcher(
     for (const head of listQueueHeads(repository.store.getState().entries)) {
       const isBusy =
         activeConversationIds.has(head.conversationId) || retryTimers.has(head.conversationId);
-      if (head.state !== "queued" || isBusy) continue;
+      if (head.state !== "queued" || isBusy || heldEntryIds.has(head.id)) continue;
       activeConversationIds.add(head.conversationId);
       void transmitEntry(head, onlineController.signal)
         .catch((error: unknown) => recordFailure(head, error))
@@ -111,6 +113,13 @@ export function createDispatcher(
 
   return {
     dispatchQueued,
+    holdEntry(id) {
+      heldEntryIds.add(id);
+      return () => {
+        heldEntryIds.delete(id);
+        dispatchQueued();
+      };
+    },
     setOnline(isOnline) {
       if (isOnline) {
         onlineController ??= new AbortController();

@@ -61,6 +61,17 @@ test("five messages go in order after a long, flapping outage", async () => {
   expect(sentIds).toEqual(["1", "2", "3", "4", "5"]);
 });
 
+test("a message that is being edited waits, and so do those behind it", async () => {
+  const { outbox, sentIds, writeMessage, stayOnline } = createHarness();
+  for (const id of ["1", "2"]) writeMessage(id);
+  const releaseEntry = outbox.holdEntry("1");
+  await stayOnline();
+  expect(sentIds).toEqual([]);
+  releaseEntry();
+  await stayOnline();
+  expect(sentIds).toEqual(["1", "2"]);
+});
+
 test("a server error is retried three times with backoff, then fails", async () => {
   const { failures, attemptTimes, writeMessage, listStates, stayOnline } = createHarness();
   failures.set("1", "internal");

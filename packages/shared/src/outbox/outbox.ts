@@ -15,6 +15,8 @@ export interface Outbox {
   enqueueMessage(entry: NewEntry): void;
   /** Queues a stale, failed or refused entry again, unchanged. */
   retryEntry(id: string): void;
+  /** Keeps an entry from being sent while the user edits it. Returns the release function. */
+  holdEntry(id: string): () => void;
   /** Rejects unless the server is known not to have the message. */
   editEntry(id: string, edit: EntryEdit): Promise<void>;
   /** Rejects unless the server is known not to have the message. */
@@ -76,6 +78,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
   return {
     store: repository.store,
     setOnline: (isOnline) => dispatcher.setOnline(isOnline),
+    holdEntry: dispatcher.holdEntry,
     enqueueMessage(entry) {
       const now = options.getTime();
       const lastSequence = repository.store.getState().entries.at(-1)?.sequence ?? 0;

@@ -73,10 +73,11 @@ export function createPeerLink(options: PeerLinkOptions): PeerLink {
     await sender.setParameters(parameters);
   }
 
-  function startNegotiation(): void {
+  /** After a socket reconnect even the latest offer may have been lost, so none is skipped. */
+  function startNegotiation(isAfterReconnect = false): void {
     if (!isOfferer) {
-      sendSignal({ type: "restart_request" });
-    } else if (Date.now() - lastOfferTime >= MIN_OFFER_INTERVAL_MS) {
+      sendSignal({ type: "restart_request", isAfterReconnect });
+    } else if (isAfterReconnect || Date.now() - lastOfferTime >= MIN_OFFER_INTERVAL_MS) {
       lastOfferTime = Date.now();
       enqueueOperation(() => negotiator.sendOffer());
     }
@@ -88,8 +89,8 @@ export function createPeerLink(options: PeerLinkOptions): PeerLink {
       Date.now(),
     );
     if (action === "request_key_frame") sendSignal({ type: "key_frame_request" });
+    if (action === "probe_socket" || action === "restart_ice") options.onStall();
     if (action === "restart_ice") {
-      options.onStall();
       connection.setConfiguration(buildConfiguration());
       startNegotiation();
     }
@@ -121,16 +122,14 @@ export function createPeerLink(options: PeerLinkOptions): PeerLink {
         if (signal.type === "restart_request" || signal.type === "offer")
           connection.setConfiguration(buildConfiguration());
         if (signal.type !== "restart_request") await negotiator.applySignal(signal);
-        else if (isOfferer) startNegotiation();
+        else if (isOfferer) startNegotiation(signal.isAfterReconnect);
       });
     },
     replaceVideoTrack(track) {
       enqueueOperation(async () => senders.get("video")?.replaceTrack(track));
     },
     resumeSignalling() {
-      if (state.status === "good" || state.status === "weak") return;
-      lastOfferTime = 0;
-      startNegotiation();
+      if (state.status !== "good" && state.status !== "weak") startNegotiation(true);
     },
     close() {
       clearInterval(sampleTimer);

@@ -31,6 +31,10 @@ test("restarts ICE 1.5 s after the last packet, and again every 3 s", () => {
   ]);
 });
 
+test("probes the socket once, half a second after the last packet", () => {
+  expect(runWatchdog(9000, (time) => time <= 1000).listTimes("probe_socket")).toEqual([1500]);
+});
+
 test("scales its timeouts by the round trip", () => {
   expect(
     runWatchdog(9000, (time) => time <= 1000, { roundTripMs: 250 }).listTimes("restart_ice"),

@@ -1,6 +1,8 @@
 import { SECOND_MS } from "../durations";
 
 const STALL_TIMEOUT_MS = 1.5 * SECOND_MS;
+/** An address change also kills the socket. Probing early has it reconnected for the restart. */
+const PROBE_TIMEOUT_MS = 500;
 const RESTART_INTERVAL_MS = 3 * SECOND_MS;
 const FIRST_CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
 const FAILURE_TIMEOUT_MS = 20 * SECOND_MS;
@@ -21,7 +23,7 @@ export interface LinkSample {
 
 interface WatchdogDecision {
   status: LinkStatus;
-  action: "restart_ice" | "request_key_frame" | null;
+  action: "probe_socket" | "restart_ice" | "request_key_frame" | null;
 }
 
 interface StatsEntry {
@@ -53,6 +55,7 @@ export function createWatchdog(
   let packetCount = 0;
   let lastPacketTime = startTime;
   let lastRestartTime = -Infinity;
+  let lastProbeTime = -Infinity;
   let lastWeakTime = -Infinity;
   let isStalled = false;
 
@@ -72,10 +75,12 @@ export function createWatchdog(
 
     if (!isStalled) {
       const quality = now - lastWeakTime < WEAK_HOLD_MS ? "weak" : "good";
-      return {
-        status: hasConnected ? quality : "connecting",
-        action: wasStalled ? "request_key_frame" : null,
-      };
+      if (!hasConnected) return { status: "connecting", action: null };
+      if (wasStalled) return { status: quality, action: "request_key_frame" };
+      const isProbeDue =
+        silenceMs >= PROBE_TIMEOUT_MS + allowanceMs && lastProbeTime < lastPacketTime;
+      if (isProbeDue) lastProbeTime = now;
+      return { status: quality, action: isProbeDue ? "probe_socket" : null };
     }
 
     const restartIntervalMs =

@@ -46,7 +46,7 @@ const signalSchema = z.discriminatedUnion("type", [
     sdpMid: createTextSchema(100).nullable(),
     sdpMLineIndex: z.int32().nullable(),
   }),
-  z.object({ type: z.literal("restart_request") }),
+  z.object({ type: z.literal("restart_request"), isAfterReconnect: z.boolean() }),
   z.object({ type: z.literal("key_frame_request") }),
 ]);
 export type Signal = z.infer<typeof signalSchema>;

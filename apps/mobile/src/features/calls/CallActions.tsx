@@ -31,10 +31,12 @@ export function CallActions({ call }: { call: Call }): ReactElement {
         onPress={hangUp.runAction}
       />
     );
-  if (call.outcome === "caller_id_refused") {
+  // Some providers report a refused caller ID as a plain failure.
+  const hasDialFailed = call.outcome === "failed" && call.dialedAt !== null;
+  if (call.outcome === "caller_id_refused" || hasDialFailed) {
     return (
       <>
-        <Notice text={t(`calls.refusal.${call.callerIdShown}`)} />
+        <Notice text={t(`calls.refusal.${hasDialFailed ? "unexplained" : call.callerIdShown}`)} />
         <Button
           label={t("calls.callFromOwnPhone")}
           icon="cellphone"

@@ -3,6 +3,8 @@ import { type CallIdentity, resolveCallIdentity } from "@longlead/shared/rules/i
 import type { Call } from "@longlead/shared/schemas/calls";
 import { router } from "expo-router";
 
+import { t } from "@/i18n";
+import { UserFacingError } from "@/services/errors";
 import { useLocation } from "@/services/navigation";
 import { useServices } from "@/services/services";
 import { useAction } from "@/services/useAction";
@@ -29,11 +31,10 @@ export function usePlaceCall(): CallPlacer {
 
   const { runAction: placeCall, isPending } = useAction(
     async (to: string, options?: { fromDevice: true }) => {
-      const request = {
-        ...options,
-        to,
-        callerIdShown: resolveCallIdentity(practice, member, options?.fromDevice).callerIdShown,
-      };
+      const { route, callerIdShown } = resolveCallIdentity(practice, member, options?.fromDevice);
+      if (route === "device" && !phone.canPlaceCalls)
+        throw new UserFacingError(t("calls.needsPhone"));
+      const request = { ...options, to, callerIdShown };
       const call = await runWithRequestId(JSON.stringify(request), (id) =>
         api.sendRequest(callsApi.placeCall, { body: { ...request, id } }),
       );

@@ -1,11 +1,13 @@
 import { isClientWaiting } from "@longlead/shared/rules/sessionState";
 import type { Session } from "@longlead/shared/schemas/sessions";
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/features/frame/Banner";
 import { t } from "@/i18n";
 import { useRecords } from "@/services/workspace/hooks";
+
+import { openOverConsult } from "./room/joinedConsult";
 
 function describeWaitingClient({ participants, petName }: Session): string {
   return t("video.clientWaiting", {
@@ -25,7 +27,7 @@ export function WaitingClientBanners(): ReactElement[] {
         tone="good"
         text={describeWaitingClient(session)}
         actionLabel={t("video.goToConsult")}
-        onPress={() => router.push(`/consult/${session.id}`)}
+        onPress={() => void openOverConsult(`/consult/${session.id}`)}
       />
     ));
 }

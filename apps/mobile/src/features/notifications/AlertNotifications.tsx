@@ -2,15 +2,16 @@ import { authApi } from "@longlead/shared/api/auth";
 import { listStaffAlerts, type StaffAlert } from "@longlead/shared/rules/alerts";
 import type { ChangeSet } from "@longlead/shared/schemas/changes";
 import { useQuery } from "@tanstack/react-query";
-import { type Href, router, usePathname } from "expo-router";
+import { type Href, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 
+import { isInConsultWith, openOverConsult } from "@/features/consults/room/joinedConsult";
 import { notifier } from "@/platform/notifier";
 import { isAppActive } from "@/services/appState";
 import { reportError } from "@/services/crashReports";
 import { useServices } from "@/services/services";
 import { useMembership, useWorkspace } from "@/services/workspace/hooks";
-import { getDeviceId, useDeviceState } from "@/stores/deviceState";
+import { getDeviceId, updateDeviceState, useDeviceState } from "@/stores/deviceState";
 
 import { buildNotification } from "./buildNotification";
 
@@ -30,6 +31,8 @@ function usePushRegistration(): void {
 }
 
 async function requestPermissionOnce(): Promise<void> {
+  if (useDeviceState.getState().hasRequestedNotifications) return;
+  updateDeviceState({ hasRequestedNotifications: true });
   if ((await notifier.getPermission()) === "undetermined") await notifier.requestPermission();
 }
 
@@ -46,8 +49,11 @@ export function AlertNotifications(): null {
     if (handledIdsRef.current.has(alert.recordId)) return;
     handledIdsRef.current.add(alert.recordId);
     const notification = buildNotification(alert, cache, country);
+    const isFromConsultClient = alert.kind === "message" && isInConsultWith(alert.conversationId);
     const isOnScreen =
-      isAppActive() && [notification.path, `/inbox/${alert.conversationId}`].includes(pathname);
+      isAppActive() &&
+      (isFromConsultClient ||
+        [notification.path, `/inbox/${alert.conversationId}`].includes(pathname));
     if (isOnScreen || useDeviceState.getState().mutedAlertKinds.includes(alert.kind)) return;
     notifier
       .getPermission()
@@ -65,7 +71,7 @@ export function AlertNotifications(): null {
       connection.addListener("call:update", (call) => handleChanges({ calls: [call] })),
       connection.addListener("session:update", (session) => handleChanges({ sessions: [session] })),
       pushGateway?.onReceive((alert) => alert.practiceId === practiceId && handleAlert(alert)),
-      notifier.addOpenListener((path) => router.push(path as Href)),
+      notifier.addOpenListener((path) => void openOverConsult(path as Href)),
     ];
     requestPermissionOnce().catch(reportError);
     return () => removers.forEach((removeListener) => removeListener?.());

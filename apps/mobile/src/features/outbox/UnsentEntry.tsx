@@ -3,7 +3,7 @@ import type { OutboxEntry } from "@longlead/shared/outbox/entry";
 import { isEditable } from "@longlead/shared/outbox/outbox";
 import { resolveMessageRoute } from "@longlead/shared/rules/identity";
 import { getBodyLengthError } from "@longlead/shared/rules/messageState";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { TextField } from "@/components/forms/TextField";
@@ -29,6 +29,7 @@ function EntryEditor({
   const { outbox } = useWorkspace();
   const [body, setBody] = useState(entry.body);
   const save = useAction(() => outbox.editEntry(entry.id, { body: body.trim() }).then(onClose));
+  useEffect(() => outbox.holdEntry(entry.id), [outbox, entry.id]);
   const lengthError = getBodyLengthError(body, entry.route.channel);
   return (
     <>
@@ -70,14 +71,17 @@ export function UnsentEntry({ entry }: { entry: OutboxEntry }): ReactElement {
     newRoute ? outbox.editEntry(entry.id, { route: newRoute }) : outbox.retryEntry(entry.id),
   );
   const discard = useAction(async () => {
-    if (
-      await askToConfirm({
+    const releaseEntry = outbox.holdEntry(entry.id);
+    try {
+      const isConfirmed = await askToConfirm({
         title: t("outbox.discardTitle"),
         confirmLabel: t("common.discard"),
         isDestructive: true,
-      })
-    )
-      await outbox.discardEntry(entry.id);
+      });
+      if (isConfirmed) await outbox.discardEntry(entry.id);
+    } finally {
+      releaseEntry();
+    }
   });
 
   return (

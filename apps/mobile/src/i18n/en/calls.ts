@@ -38,7 +38,10 @@ export const callStrings = {
       caller_id_refused: "Caller ID refused",
       failed: "The call could not be placed",
     },
+    needsPhone: "This call has to come from your own phone. Open Longlead there to place it.",
     refusal: {
+      unexplained:
+        "The provider could not ring the client. You can call from your own phone, which shows your mobile number.",
       practice:
         "The provider refused to show the practice's number, so the client was not rung. You can call from your own phone, which shows your mobile number.",
       mobile:

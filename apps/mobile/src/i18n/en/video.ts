@@ -88,6 +88,7 @@ export const videoStrings = {
     phoneInstead: "Phone the client",
     endTitle: "End this consult?",
     endForEveryone: "End for everyone",
+    leaveTitle: "Leave this consult?",
     leave: "Leave",
     stay: "Stay",
   },

@@ -54,6 +54,7 @@ function watchConnectivity({
   connection,
   outbox,
   drafts,
+  notes,
   queryClient,
 }: Workspace): ((() => void) | undefined)[] {
   const networkSubscription = addNetworkStateListener(() => connection.probeServer());
@@ -64,6 +65,7 @@ function watchConnectivity({
     deviceStorage.watchExternalWrites?.(() => {
       outbox.reloadEntries();
       drafts.reloadDrafts();
+      notes.reloadNotes();
     }),
     connection.store.subscribe(({ status }) => {
       outbox.setOnline(status === "online");

@@ -38,17 +38,25 @@ export interface NotesSync {
   store: StoreApi<NotesState>;
   editNotes(session: Pick<Session, "id" | "notes">, text: string): void;
   uploadPendingNotes(): void;
+  /** Re-reads the storage after another browser tab has changed it. */
+  reloadNotes(): void;
 }
 
 export function createNotesSync(
   storage: KeyValueStorage,
   uploadNotes: (sessionId: string, update: NotesUpdate) => Promise<string>,
 ): NotesSync {
-  const storedEntries = listKeySuffixes(storage, NOTES_KEY_PREFIX).map(
-    (id) => [id, readJson(storage, NOTES_KEY_PREFIX + id, pendingNotesSchema)] as const,
-  );
+  function readStoredNotes(): NotesState["pending"] {
+    return Object.fromEntries(
+      listKeySuffixes(storage, NOTES_KEY_PREFIX).map((id) => [
+        id,
+        readJson(storage, NOTES_KEY_PREFIX + id, pendingNotesSchema),
+      ]),
+    );
+  }
+
   const store = createStore<NotesState>(() => ({
-    pending: Object.fromEntries(storedEntries),
+    pending: readStoredNotes(),
     mergedSessionIds: [],
   }));
   const uploadingSessionIds = new Set<string>();
@@ -121,6 +129,12 @@ export function createNotesSync(
   return {
     store,
     uploadPendingNotes,
+    reloadNotes() {
+      const unstoredNotes = Object.entries(store.getState().pending).filter(
+        ([, notes]) => notes?.isStorageFull,
+      );
+      store.setState({ pending: { ...readStoredNotes(), ...Object.fromEntries(unstoredNotes) } });
+    },
     editNotes(session, localText) {
       const { baseText = session.notes, uploadedText = null } =
         store.getState().pending[session.id] ?? {};

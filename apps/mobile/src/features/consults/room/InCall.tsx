@@ -15,6 +15,7 @@ import { CallHeader } from "./CallHeader";
 import type { ConsultProps } from "./consultProps";
 import { ControlBar } from "./ControlBar";
 import { Drawer, type DrawerName, SHEET_HEIGHT_PERCENT } from "./Drawer";
+import { markConsultJoined } from "./joinedConsult";
 import { RemoteTiles } from "./RemoteTiles";
 import { SelfView } from "./SelfView";
 import { type CallControl, useMediaControls } from "./useMediaControls";
@@ -50,8 +51,8 @@ export function InCall({ room, ...consult }: ConsultProps & { room: Room }): Rea
   // Above a phone's sheet there is room only for the remote picture.
   const isSheetOpen = openDrawer !== null && !hasRail;
   const endConsult = useEndConsult(consult, room);
-  const unreadCount =
-    useCachedRecord("conversations", consult.session.conversationId)?.unreadCount ?? 0;
+  const { conversationId } = consult.session;
+  const unreadCount = useCachedRecord("conversations", conversationId)?.unreadCount ?? 0;
 
   const handleBackPress = useEffectEvent(() => {
     if (openDrawer) setOpenDrawer(null);
@@ -60,6 +61,7 @@ export function InCall({ room, ...consult }: ConsultProps & { room: Room }): Rea
   });
 
   useEffect(() => enterConsultMode(), []);
+  useEffect(() => markConsultJoined(conversationId), [conversationId]);
   // Android's Back button must not drop a consult without a question.
   useEffect(() => {
     if (Platform.OS !== "android") return;

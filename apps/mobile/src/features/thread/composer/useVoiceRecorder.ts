@@ -10,7 +10,7 @@ import {
 } from "expo-audio";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { t } from "@/i18n";
 import { showError } from "@/services/errors";
@@ -70,8 +70,10 @@ export function useVoiceRecorder(
   async function endCapture(outcome: "keep" | "discard"): Promise<void> {
     const { durationMillis } = recorder.getStatus();
     setProgress(null);
+    // A device's recorder may be released while it stops; a browser's has a URI only afterwards.
+    const uriBeforeStop = recorder.uri;
     await recorder.stop();
-    const { uri } = recorder;
+    const uri = Platform.OS === "web" ? recorder.uri : uriBeforeStop;
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
     if (outcome === "discard" || !uri) return;
     if (durationMillis < MIN_DURATION_MS) return showToast(t("composer.recordingTooShort"));
@@ -117,13 +119,13 @@ export function useVoiceRecorder(
     return () => clearInterval(timer);
   }, [isRecording]);
 
+  const keepRecording = useEffectEvent(() => {
+    if (!startRef.current || !isRecording) return stopRecording("discard");
+    startRef.current = null;
+    endCapture("keep").catch(showError);
+  });
   // A layout effect's cleanup runs before expo-audio releases the recorder.
-  useLayoutEffect(
-    () => () => {
-      if (recorder.isRecording) void recorder.stop();
-    },
-    [recorder],
-  );
+  useLayoutEffect(() => () => keepRecording(), []);
 
   return { progress, startRecording, stopRecording };
 }
