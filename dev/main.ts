@@ -19,7 +19,7 @@ import { LOOPBACK, startHttpServer } from "./support/httpServer";
 
 const DEFAULT_PORT = 4000;
 const SERVER_PATHS = /^\/(api|socket\.io)\//;
-const VITE_PATHS = /^\/(companion|dev)\b/;
+const VITE_PATHS = /^\/(companion|dev-page)\b/;
 
 function getLanAddress(): string {
   const address = Object.values(networkInterfaces())
@@ -80,10 +80,10 @@ async function startDevelopment(): Promise<void> {
 
   const [companion, devPage] = await Promise.all([
     startVite("../apps/companion", "/companion/", gateway.server),
-    startVite("page", "/dev/", gateway.server),
+    startVite("page", "/dev-page/", gateway.server),
   ]);
-  app.use("/dev/api", createControlRoutes(server.context.db, standIns));
-  app.all("/dev{/*path}", devPage.middlewares);
+  app.use("/dev-page/api", createControlRoutes(server.context.db, standIns));
+  app.all("/dev-page{/*path}", devPage.middlewares);
   app.all("/companion{/*path}", companion.middlewares);
   app.use(
     createProxyMiddleware({
@@ -105,7 +105,7 @@ async function startDevelopment(): Promise<void> {
   console.log(`
 Longlead is running. Ctrl-C stops it.
 
-  Dev page (start here)  ${gateway.url}/dev/
+  Dev page (start here)  ${gateway.url}/dev-page/
   Staff console          ${gateway.url}/
   Client companion       ${gateway.url}/companion/
 `);

@@ -42,7 +42,7 @@ export async function readControlState(
       to,
       body,
       media: media.map((part) => ({
-        url: `/dev/api/media/${part.sid}`,
+        url: `/dev-page/api/media/${part.sid}`,
         contentType: part.contentType,
       })),
     })),

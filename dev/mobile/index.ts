@@ -6,7 +6,7 @@ import { createPhoneStandIn } from "./phoneStandIn";
 import { createPushGatewayStandIn } from "./pushGatewayStandIn";
 
 const { serverUrl } = createProductionServices();
-const controlUrl = `${serverUrl}/dev/api`;
+const controlUrl = `${serverUrl}/dev-page/api`;
 
 registerApp({
   serverUrl,

@@ -6,7 +6,7 @@ import type { ControlState } from "../control/types";
 const POLL_INTERVAL_MS = 500;
 
 export function sendCommand(path: string, body: object = {}): void {
-  void fetch(`/dev/api/${path}`, {
+  void fetch(`/dev-page/api/${path}`, {
     method: "POST",
     headers: { "Content-Type": "application/json" },
     body: JSON.stringify(body),
@@ -18,7 +18,7 @@ export function useControlState(): ControlState | null {
   const [state, setState] = useState<ControlState | null>(null);
   useEffect(() => {
     function fetchState(): void {
-      fetch("/dev/api/state")
+      fetch("/dev-page/api/state")
         .then((response) => response.json() as Promise<ControlState>)
         .then(setState, () => setState(null));
     }

@@ -12,6 +12,10 @@ import { createSignInRoutes } from "./signInRoutes";
 const HOUR_SECONDS = 3600;
 const MONTH_SECONDS = 30 * 24 * HOUR_SECONDS;
 
+const SIGNING_KEY = generateKeyPairSync("rsa", { modulusLength: 2048 }).privateKey.export({
+  format: "jwk",
+});
+
 export interface NetworkStandIn {
   issuer: string;
   clientId: string;
@@ -61,9 +65,7 @@ export async function startNetwork({
     },
     cookies: { keys: [randomUUID()] },
     jwks: {
-      keys: [
-        generateKeyPairSync("rsa", { modulusLength: 2048 }).privateKey.export({ format: "jwk" }),
-      ],
+      keys: [SIGNING_KEY],
     },
     features: { devInteractions: { enabled: false } },
     ttl: {
