@@ -7,7 +7,6 @@ import { expect, test as base } from "@playwright/test";
 
 import { expectText, getButton, openSection, pressButton } from "../journeys/support/steps";
 import { getLaunchOptions, VIEWPORTS } from "../support/browser";
-
 import { waitUntil } from "../support/wait";
 
 const START_TIMEOUT_MS = 10 * 60_000;
