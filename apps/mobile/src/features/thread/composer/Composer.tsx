@@ -21,10 +21,10 @@ import { t } from "@/i18n";
 import { useAction } from "@/services/useAction";
 import { useMembership, useWorkspace } from "@/services/workspace/hooks";
 
-import { pickPhoto } from "./pickPhoto";
 import { RecordControl } from "./RecordControl";
 import { RouteBar } from "./RouteBar";
 import { useDraft } from "./useDraft";
+import { usePhotoPicker } from "./usePhotoPicker";
 import { useSendDraft } from "./useSendDraft";
 import { useVoiceRecorder } from "./useVoiceRecorder";
 
@@ -73,10 +73,7 @@ function DraftComposer({ client, isInConsult }: ComposerProps): ReactElement {
   const sendDraft = useSendDraft(client.conversationId, route);
   const recorder = useVoiceRecorder(setAttachment);
   const removal = useAction(() => setAttachment(null));
-  const photoPicker = useAction(async () => {
-    const photo = await pickPhoto(!isInConsult);
-    if (photo) await setAttachment(photo);
-  });
+  const openPhotoPicker = usePhotoPicker(client.conversationId, setAttachment);
 
   const { attachment, body } = draft;
   const blocker = getSendBlocker(client, practice, route, draft);
@@ -137,7 +134,7 @@ function DraftComposer({ client, isInConsult }: ComposerProps): ReactElement {
               icon="image-outline"
               label={t("composer.addPhoto")}
               isDisabled={attachment !== null}
-              onPress={photoPicker.runAction}
+              onPress={() => openPhotoPicker(!isInConsult)}
             />
             <Input
               label={t("composer.label")}

@@ -38,6 +38,13 @@ function rejectAsUnreadable(cause: unknown): Promise<never> {
   return Promise.reject(new UserFacingError(t("composer.unreadablePhoto"), { cause }));
 }
 
+/** Returns the result of a picker that outlived the app, if there is one. */
+export async function recoverPhoto(): Promise<CapturedMedia | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const asset = result && "assets" in result ? result.assets?.[0] : undefined;
+  return asset ? shrinkPhoto(asset).catch(rejectAsUnreadable) : null;
+}
+
 /** Returns null when the member cancels. */
 export async function pickPhoto(isCameraAvailable: boolean): Promise<CapturedMedia | null> {
   const source = isCameraAvailable
