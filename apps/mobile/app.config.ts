@@ -4,6 +4,8 @@ import { palettes } from "@longlead/shared/theme/tokens";
 import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "vet.longlead.console";
+/** Resolves from the dev entry too. An absolute path would be copied into the bundle. */
+const ASSET_DIRECTORY = "../../apps/mobile/assets";
 const cameraPermission =
   "Longlead uses the camera for video consults and for photos that you send to clients.";
 const microphonePermission = "Longlead uses the microphone for video consults and voice messages.";
@@ -15,7 +17,7 @@ const config: ExpoConfig = {
   scheme: "longlead",
   orientation: "default",
   userInterfaceStyle: "automatic",
-  icon: `${__dirname}/assets/icon.png`,
+  icon: `${ASSET_DIRECTORY}/icon.png`,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
@@ -27,7 +29,7 @@ const config: ExpoConfig = {
     // A restored copy of the encrypted storage would have no key.
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: `${__dirname}/assets/adaptive-icon.png`,
+      foregroundImage: `${ASSET_DIRECTORY}/adaptive-icon.png`,
       backgroundColor: palettes.light.primary,
     },
     permissions: ["android.permission.BLUETOOTH_CONNECT"],
@@ -36,7 +38,7 @@ const config: ExpoConfig = {
       "android.permission.READ_EXTERNAL_STORAGE",
     ],
   },
-  web: { output: "single", favicon: `${__dirname}/assets/mark.png` },
+  web: { output: "single", favicon: `${ASSET_DIRECTORY}/mark.png` },
   experiments: { typedRoutes: true },
   plugins: [
     "expo-router",
@@ -44,7 +46,7 @@ const config: ExpoConfig = {
     [
       "expo-splash-screen",
       {
-        image: `${__dirname}/assets/mark.png`,
+        image: `${ASSET_DIRECTORY}/mark.png`,
         imageWidth: 96,
         backgroundColor: palettes.light.ground,
         dark: { backgroundColor: palettes.dark.ground },
@@ -52,7 +54,7 @@ const config: ExpoConfig = {
     ],
     [
       "expo-notifications",
-      { icon: `${__dirname}/assets/adaptive-icon.png`, color: palettes.light.accent },
+      { icon: `${ASSET_DIRECTORY}/adaptive-icon.png`, color: palettes.light.accent },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
