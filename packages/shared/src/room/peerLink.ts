@@ -1,7 +1,7 @@
 import type { Signal } from "../schemas/room";
 import type { RtcPlatform } from "./localMedia";
 import { createNegotiator } from "./negotiator";
-import { createWatchdog, type LinkStatus, summarizeStats } from "./watchdog";
+import { createWatchdog, type LinkStatus, summarizeStats, type WatchdogDecision } from "./watchdog";
 
 const SAMPLE_INTERVAL_MS = 250;
 /** Both sides notice a stall at about the same time; this merges their restarts into one. */
@@ -54,6 +54,7 @@ export function createPeerLink(options: PeerLinkOptions): PeerLink {
   let state: PeerLinkState = { status: "connecting", stream: null };
   let operationQueue = Promise.resolve();
   let lastOfferTime = 0;
+  let isSampling = false;
 
   function updateState(changes: Partial<PeerLinkState>): void {
     state = { ...state, ...changes };
@@ -83,11 +84,7 @@ export function createPeerLink(options: PeerLinkOptions): PeerLink {
     }
   }
 
-  async function sampleLink(): Promise<void> {
-    const { status, action } = evaluateSample(
-      summarizeStats(await connection.getStats()),
-      Date.now(),
-    );
+  async function applyDecision({ status, action }: WatchdogDecision): Promise<void> {
     if (action === "request_key_frame") sendSignal({ type: "key_frame_request" });
     if (action === "probe_socket" || action === "restart_ice") options.onStall();
     if (action === "restart_ice") {
@@ -104,8 +101,19 @@ export function createPeerLink(options: PeerLinkOptions): PeerLink {
     }
   }
 
+  /** Runs outside the operation queue, where slow samples would delay the negotiation. */
+  async function sampleLink(): Promise<void> {
+    if (isSampling) return;
+    isSampling = true;
+    const report = await connection.getStats().catch(() => null);
+    isSampling = false;
+    if (!report) return;
+    const decision = evaluateSample(summarizeStats(report), Date.now());
+    enqueueOperation(() => applyDecision(decision));
+  }
+
   connection.ontrack = ({ streams }) => updateState({ stream: streams[0] ?? null });
-  const sampleTimer = setInterval(() => enqueueOperation(sampleLink), SAMPLE_INTERVAL_MS);
+  const sampleTimer = setInterval(() => void sampleLink(), SAMPLE_INTERVAL_MS);
   if (isOfferer) startNegotiation();
 
   return {

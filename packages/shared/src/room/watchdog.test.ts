@@ -35,6 +35,12 @@ test("probes the socket once, half a second after the last packet", () => {
   expect(runWatchdog(9000, (time) => time <= 1000).listTimes("probe_socket")).toEqual([1500]);
 });
 
+test("gives each attempt at a first connection longer than the last", () => {
+  expect(runWatchdog(45_000, () => false).listTimes("restart_ice")).toEqual([
+    5000, 10_000, 20_000, 40_000,
+  ]);
+});
+
 test("scales its timeouts by the round trip", () => {
   expect(
     runWatchdog(9000, (time) => time <= 1000, { roundTripMs: 250 }).listTimes("restart_ice"),

@@ -21,7 +21,7 @@ export interface LinkSample {
   lossFraction: number;
 }
 
-interface WatchdogDecision {
+export interface WatchdogDecision {
   status: LinkStatus;
   action: "probe_socket" | "restart_ice" | "request_key_frame" | null;
 }
@@ -83,8 +83,9 @@ export function createWatchdog(
       return { status: quality, action: isProbeDue ? "probe_socket" : null };
     }
 
-    const restartIntervalMs =
-      (hasConnected ? RESTART_INTERVAL_MS : FIRST_CONNECT_TIMEOUT_MS) + allowanceMs;
+    // Without this backoff, a slow device would abandon every first negotiation before its end.
+    const backoffMs = Math.min(silenceMs / 2, FAILURE_TIMEOUT_MS);
+    const restartIntervalMs = (hasConnected ? RESTART_INTERVAL_MS : backoffMs) + allowanceMs;
     const isRestartDue = now - lastRestartTime >= restartIntervalMs;
     if (isRestartDue) lastRestartTime = now;
     const pendingStatus = hasConnected ? "reconnecting" : "connecting";
