@@ -12,7 +12,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: "list",
   use: {
-    launchOptions: getLaunchOptions(),
+    // One machine encodes every participant's video, for two journeys at once.
+    launchOptions: getLaunchOptions({ cameraFrameRate: 5 }),
     actionTimeout: 20_000,
     timezoneId: "America/New_York",
     screenshot: "only-on-failure",

@@ -29,11 +29,11 @@ export function findChromium(): string {
   return executablePath;
 }
 
-export function getLaunchOptions(cameraCount = 2): LaunchOptions {
+export function getLaunchOptions({ cameraFrameRate = 20 } = {}): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
-      `--use-fake-device-for-media-stream=device-count=${cameraCount}`,
+      `--use-fake-device-for-media-stream=device-count=2,fps=${cameraFrameRate}`,
       "--allow-loopback-in-peer-connection",
     ],
   };
