@@ -66,6 +66,19 @@ export default defineConfig(
     rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS, APP_IMPORTS] }] },
   },
   {
+    files: ["apps/mobile/**/*.tsx"],
+    ignores: ["**/Touchable.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXOpeningElement[name.name='Pressable']",
+          message: "Use Touchable, which guards against double taps.",
+        },
+      ],
+    },
+  },
+  {
     files: ["packages/shared/**"],
     ignores: TEST_FILES,
     rules: {

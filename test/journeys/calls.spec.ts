@@ -3,8 +3,10 @@ import { expect } from "@playwright/test";
 
 import { createPhoneNumber, createScenario, createStaff } from "../support/actors";
 import { getPhone } from "../support/phones";
+import { waitUntil } from "../support/wait";
 import { test } from "./support/fixtures";
 import {
+  doubleTap,
   expectText,
   getButton,
   getChoice,
@@ -60,12 +62,35 @@ test("an outgoing call is followed live, shrinks to a bar, and survives a restar
   await expect(getTimeline(page)).toContainText(/Talked for.*Advised rest\./);
 });
 
-test("a double tap places one call", async ({ stack, scenario: { vet, client }, openConsole }) => {
-  const page = await openConsole(vet, `/calls/dial?clientId=${client.id}`);
-  await expectText(page, "Dana will see");
-  await getButton(page, "Call").dblclick({ delay: 80 });
-  await expectText(page, /^Ringing your mobile$/);
-  expect(getPhone(stack, vet).listLegs()).toMatchObject([{ status: "ringing" }]);
+test.describe("a double tap", () => {
+  test("on Call places one call", async ({ stack, scenario: { vet, client }, openConsole }) => {
+    const page = await openConsole(vet, `/calls/dial?clientId=${client.id}`);
+    let isHeld = true;
+    await page.route("**/api/calls", (route) =>
+      waitUntil(() => !isHeld).then(() => route.continue()),
+    );
+    await getButton(page, "Call").dblclick();
+    isHeld = false;
+    await expectText(page, /^Ringing your mobile$/);
+    await getPhone(stack, vet).acceptCall();
+    expect(getPhone(stack, vet).listLegs()).toHaveLength(1);
+  });
+
+  test("on Call does not hang up", async ({ stack, scenario: { vet, client }, openConsole }) => {
+    const page = await openConsole(vet, `/calls/dial?clientId=${client.id}`);
+    await doubleTap(getButton(page, "Call"), getButton(page, "Hang up"));
+    await pressButton(page, "Open thread");
+    await getPhone(stack, vet).acceptCall();
+    await expectText(page, "Calling the client");
+  });
+
+  test("on Hang up does not call back", async ({ scenario: { vet, client }, openConsole }) => {
+    const page = await openConsole(vet, `/calls/dial?clientId=${client.id}`);
+    await pressButton(page, "Call");
+    await doubleTap(getButton(page, "Hang up"), getButton(page, "Call back"));
+    await pressButton(page, "Open thread");
+    expect((await vet.api.sendRequest(callsApi.listCalls, {})).items).toHaveLength(1);
+  });
 });
 
 test("the mobile is confirmed by a texted code before it is first rung", async ({

@@ -17,6 +17,7 @@ import { countLiveTracks } from "./support/probes";
 import {
   attachPhoto,
   chooseFile,
+  doubleTap,
   expectText,
   getButton,
   getDialog,
@@ -406,6 +407,18 @@ test.describe("voice and clips", () => {
     await expect.poll(() => countLiveTracks(page)).toBe(0);
     await pressButton(page, /^Dana/);
     await expect(getButton(page, "Remove attachment")).toBeVisible();
+  });
+
+  test("a double tap on Stop keeps the recording unsent", async ({
+    scenario: { vet, client },
+    openConsole,
+  }) => {
+    const page = await openConsole(vet, getThreadPath(client));
+    await pressButton(page, "Record voice message");
+    await waitForRecordedSeconds(page, 1);
+    await doubleTap(getButton(page, "Stop recording"), getButton(page, "Send"));
+    await pressButton(page, "Remove attachment");
+    expect((await vet.getThread(client)).items).toEqual([]);
   });
 
   test("the level meter moves with the sound", async ({

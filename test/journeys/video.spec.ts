@@ -15,6 +15,7 @@ import {
 } from "./support/probes";
 import {
   chooseFile,
+  doubleTap,
   expectText,
   getButton,
   getChoice,
@@ -223,6 +224,12 @@ test.describe("the preview", () => {
     await pressButton(page, "Join consult");
     await joinAsClient(companion);
     await expectMovingPicture(page, "Dana Whitlock");
+  });
+
+  test("does not leave on a client's double tap of Join", async ({ booking: { companion } }) => {
+    await pressButton(companion, "Join");
+    await doubleTap(getButton(companion, "Join consult"), getButton(companion, "Leave"));
+    await expectText(companion, "Waiting for your practice to join");
   });
 
   test("tells the client of a cancellation and stops their camera", async ({

@@ -7,6 +7,15 @@ import { createRoot } from "react-dom/client";
 
 import { App } from "./App";
 
+/** The first click of a double click may have put another button under the pointer. */
+function dropSecondClick(event: MouseEvent): void {
+  if (event.detail !== 2) return;
+  event.preventDefault();
+  event.stopPropagation();
+}
+
+addEventListener("click", dropSecondClick, { capture: true });
+
 createRoot(document.getElementById("root") as HTMLElement).render(
   <>
     <style>{buildTokenStylesheet()}</style>

@@ -35,8 +35,9 @@ function renderApp(location: string, pushGateway?: PushGateway) {
   );
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole("button", { name, disabled: false })).at(-1)!);
+async function pressButton(name: string | RegExp, role = "button") {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  fireEvent.press(controls.at(-1)!, { nativeEvent: {} });
 }
 
 async function expectText(text: string | RegExp) {
@@ -97,7 +98,7 @@ test("the screen stays awake only while in a consult", async () => {
 
 test("clients are in the phone's contacts from switching the setting on until sign-out", async () => {
   renderApp("/settings");
-  fireEvent.press(await screen.findByRole("switch", { name: "Show who is calling" }));
+  await pressButton("Show who is calling", "switch");
   await waitFor(async () =>
     expect(await Contact.getAllDetails([])).toContainEqual(
       expect.objectContaining({ givenName: "Dana" }),

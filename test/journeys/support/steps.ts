@@ -49,6 +49,16 @@ export const pressButton = (scope: Scope, name: string | RegExp) =>
 export const pressInDialog = (page: Page, name: string | RegExp) =>
   pressButton(getDialog(page), name);
 
+/** The second tap lands on `second`, as when it appears under the finger between the two taps. */
+export async function doubleTap(first: Locator, second: Locator): Promise<void> {
+  const { mouse } = first.page();
+  await first.click();
+  await expect(second).toBeEnabled();
+  await second.hover();
+  await mouse.down({ clickCount: 2 });
+  await mouse.up({ clickCount: 2 });
+}
+
 export async function expectText(scope: Scope, text: string | RegExp): Promise<void> {
   await expect(getText(scope, text)).toBeVisible();
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 
 import { FieldError } from "./TextField";
 
@@ -26,18 +27,18 @@ export function ChoiceGroup<Value extends string | number>({
         const isChecked = choice.value === value;
         const color = isChecked ? "onPrimary" : "ink";
         return (
-          <Pressable
+          <Touchable
             key={choice.value}
             role="radio"
             aria-checked={isChecked}
             onPress={() => onChange(choice.value)}
-            className={`min-h-11 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-card border px-3.5 py-1 active:opacity-70 ${isChecked ? "border-primary bg-primary" : "border-outline bg-card"}`}
+            className={`min-h-11 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-card border px-3.5 py-1 ${isChecked ? "border-primary bg-primary" : "border-outline bg-card"}`}
           >
             {choice.icon && <Icon name={choice.icon} size={18} color={color} />}
             <Text variant="label" color={color} className="shrink">
               {choice.label}
             </Text>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 
 interface SwitchRowProps {
   label: string;
@@ -20,12 +21,12 @@ export function SwitchRow({
   onChange,
 }: SwitchRowProps): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      className="min-h-11 flex-row items-center gap-4 active:opacity-70"
+      className="min-h-11 flex-row items-center gap-4"
     >
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
@@ -36,6 +37,6 @@ export function SwitchRow({
       >
         <View className="h-5 w-5 rounded-full bg-onPrimary" />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,9 +1,10 @@
 import { type Href, Link } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { t } from "@/i18n";
 import { goBack } from "@/services/navigation";
 
@@ -52,9 +53,7 @@ export function ScreenHeader({
       )}
       {titleHref ? (
         <Link href={titleHref} push asChild>
-          <Pressable className="min-h-11 flex-1 justify-center gap-0.5 active:opacity-70">
-            {heading}
-          </Pressable>
+          <Touchable className="min-h-11 flex-1 justify-center gap-0.5">{heading}</Touchable>
         </Link>
       ) : (
         <View className="flex-1 gap-0.5">{heading}</View>

@@ -6,6 +6,7 @@ import { fontFamilies, useColors } from "@/theme/theme";
 
 import { BUTTON_COLORS, type ButtonVariant } from "./buttonVariants";
 import { Icon, type IconName } from "./Icon";
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 import { useIsSlow } from "./useIsSlow";
 
 export interface ButtonProps {
@@ -37,7 +38,7 @@ export function Button({
       icon={icon && (() => <Icon name={icon} size={20} color={isDisabled ? "quiet" : ink} />)}
       disabled={isDisabled}
       loading={useIsSlow(isBusy)}
-      onPress={() => !isBusy && onPress()}
+      onPress={useDoubleTapGuard(() => !isBusy && onPress(), label)}
       maxFontSizeMultiplier={1.5}
       style={{ borderRadius: radii.field, maxWidth: "100%" }}
       contentStyle={{ minHeight: 46 }}

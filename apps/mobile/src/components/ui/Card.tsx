@@ -1,6 +1,8 @@
 import { cardShadow } from "@longlead/shared/theme/tokens";
 import type { PropsWithChildren, ReactElement } from "react";
-import { Pressable, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
+
+import { Touchable } from "./Touchable";
 
 export function Card({ className = "", ...props }: ViewProps): ReactElement {
   return (
@@ -19,13 +21,12 @@ interface CardButtonProps extends PropsWithChildren {
 
 export function CardButton({ onPress, isSelected, children }: CardButtonProps): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       onPress={onPress}
-      className={`flex-row items-center gap-2.5 rounded-card border-2 bg-card p-3 active:opacity-70 ${isSelected ? "border-accent" : "border-card"}`}
+      className={`flex-row items-center gap-2.5 rounded-card border-2 bg-card p-3 ${isSelected ? "border-accent" : "border-card"}`}
       style={{ boxShadow: cardShadow }}
     >
       {children}
-    </Pressable>
+    </Touchable>
   );
 }

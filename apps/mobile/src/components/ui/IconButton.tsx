@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { Pressable, type PressableProps } from "react-native";
+import { type PressableProps } from "react-native";
 
 import { useColors } from "@/theme/theme";
 
 import { BUTTON_COLORS, type ButtonVariant } from "./buttonVariants";
 import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 interface IconButtonProps extends Omit<PressableProps, "disabled" | "style"> {
   icon: IconName;
@@ -23,15 +24,14 @@ export function IconButton({
   const colors = useColors();
   const { fill, ink } = BUTTON_COLORS[variant];
   return (
-    <Pressable
+    <Touchable
       {...props}
-      role="button"
       aria-label={label}
       disabled={isDisabled}
-      className={`h-[46px] w-[46px] items-center justify-center rounded-field active:opacity-70 ${isDisabled ? "opacity-45" : ""}`}
+      className={`h-[46px] w-[46px] items-center justify-center rounded-field ${isDisabled ? "opacity-45" : ""}`}
       style={{ backgroundColor: fill && colors[fill] }}
     >
       <Icon name={icon} size={24} color={ink} />
-    </Pressable>
+    </Touchable>
   );
 }

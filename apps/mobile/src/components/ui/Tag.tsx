@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { type Tone, TONE_COLORS, useColors } from "@/theme/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 export interface TagProps {
   label: string;
@@ -34,13 +35,12 @@ export function TagButton({
   ...tag
 }: TagProps & { onPress: () => void; accessibleName?: string }): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={accessibleName}
       onPress={onPress}
-      className="-my-[11px] max-w-full shrink py-[11px] active:opacity-70"
+      className="-my-[11px] max-w-full shrink py-[11px]"
     >
       <Tag {...tag} />
-    </Pressable>
+    </Touchable>
   );
 }

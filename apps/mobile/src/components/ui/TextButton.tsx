@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
 
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 /** The negative margin gives a 44-point target without making the row taller. */
 export function TextButton({
@@ -12,14 +12,10 @@ export function TextButton({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      className="-my-[13px] min-w-11 max-w-full py-[13px] active:opacity-70"
-    >
+    <Touchable onPress={onPress} className="-my-[13px] min-w-11 max-w-full py-[13px]">
       <Text variant="label" color="accentInk">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -2,11 +2,12 @@ import { formatTime } from "@longlead/shared/format/time";
 import type { Call } from "@longlead/shared/schemas/calls";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { TagButton } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { t } from "@/i18n";
 import { useMembership } from "@/services/workspace/hooks";
 
@@ -35,10 +36,9 @@ export function CallEntry({ call }: { call: Call }): ReactElement {
   const color = isMissed ? "danger" : "quiet";
   return (
     <View className="items-center">
-      <Pressable
-        role="button"
+      <Touchable
         onPress={() => router.push(`/calls/${call.id}`)}
-        className="min-h-11 max-w-full flex-row items-center gap-2 active:opacity-70"
+        className="min-h-11 max-w-full flex-row items-center gap-2"
       >
         <Icon name={getCallAppearance(call).icon} size={18} color={color} />
         <Text
@@ -46,7 +46,7 @@ export function CallEntry({ call }: { call: Call }): ReactElement {
           color={color}
           className="shrink"
         >{`${summarizeCall(call, member.id)} · ${formatTime(call.createdAt, practice.timezone)}`}</Text>
-      </Pressable>
+      </Touchable>
       {call.note !== "" && (
         <Text variant="meta" color="ink" selectable className="w-full max-w-md text-center">
           {call.note}

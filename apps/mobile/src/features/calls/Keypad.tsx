@@ -1,9 +1,10 @@
 import { cardShadow } from "@longlead/shared/theme/tokens";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { t } from "@/i18n";
 
 const DELETE_KEY = "delete";
@@ -26,13 +27,12 @@ export function Keypad({
       {KEY_ROWS.map((row) => (
         <View key={row[0]} className="grow flex-row gap-3">
           {row.map((key) => (
-            <Pressable
+            <Touchable
               key={key}
-              role="button"
               aria-label={key === DELETE_KEY ? t("calls.deleteDigit") : key}
               onPress={() => onChange(key === DELETE_KEY ? digits.slice(0, -1) : digits + key)}
               onLongPress={key === DELETE_KEY ? () => onChange("") : undefined}
-              className="min-h-12 flex-1 items-center justify-center rounded-card bg-card active:opacity-60"
+              className="min-h-12 flex-1 items-center justify-center rounded-card bg-card"
               style={{ boxShadow: cardShadow }}
             >
               {key === DELETE_KEY ? (
@@ -42,7 +42,7 @@ export function Keypad({
                   {key}
                 </Text>
               )}
-            </Pressable>
+            </Touchable>
           ))}
         </View>
       ))}

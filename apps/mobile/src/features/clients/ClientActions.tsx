@@ -3,11 +3,12 @@ import type { Client } from "@longlead/shared/schemas/clients";
 import { cardShadow } from "@longlead/shared/theme/tokens";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import type { IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { useStartVideo } from "@/features/consults/useStartVideo";
 import { t } from "@/i18n";
 import { useIsOffline, useWorkspace } from "@/services/workspace/hooks";
@@ -30,11 +31,10 @@ function ActionCard({
   isDisabled,
 }: ActionCardProps): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       disabled={isDisabled}
       onPress={onPress}
-      className={`grow basis-[88px] items-center gap-1.5 rounded-card px-1 py-4 active:opacity-70 ${isPrimary ? "bg-primary" : "bg-card"} ${isDisabled ? "opacity-45" : ""}`}
+      className={`grow basis-[88px] items-center gap-1.5 rounded-card px-1 py-4 ${isPrimary ? "bg-primary" : "bg-card"} ${isDisabled ? "opacity-45" : ""}`}
       style={{ boxShadow: cardShadow }}
     >
       <Avatar icon={icon} />
@@ -46,7 +46,7 @@ function ActionCard({
       >
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

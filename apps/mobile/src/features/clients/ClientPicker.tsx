@@ -1,12 +1,12 @@
 import type { Client } from "@longlead/shared/schemas/clients";
 import { type ReactElement, useState } from "react";
-import { Pressable } from "react-native";
 
 import { SearchField } from "@/components/forms/SearchField";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { Summary } from "@/components/ui/Summary";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { t } from "@/i18n";
 import { useMembership } from "@/services/workspace/hooks";
 
@@ -37,17 +37,15 @@ export function ClientPicker({
     >
       <SearchField value={searchText} onChange={setSearchText} />
       {clients.slice(0, MAX_SUGGESTIONS).map((client) => (
-        <Pressable
+        <Touchable
           key={client.id}
-          role="button"
-          className="active:opacity-70"
           onPress={() => {
             onClose();
             onPick(client);
           }}
         >
           <Summary {...describeClient(client, country)} />
-        </Pressable>
+        </Touchable>
       ))}
       {clients.length > MAX_SUGGESTIONS && <Text variant="meta">{t("clients.searchForMore")}</Text>}
       {clients.length === 0 && !query.isFetching && (

@@ -2,12 +2,12 @@ import { getTimingBlocker } from "@longlead/shared/rules/sessionState";
 import type { Session } from "@longlead/shared/schemas/sessions";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Summary } from "@/components/ui/Summary";
 import { Tag } from "@/components/ui/Tag";
+import { Touchable } from "@/components/ui/Touchable";
 import { useTimeFormat } from "@/features/frame/useTimeFormat";
 import { t } from "@/i18n";
 import { useIsOffline } from "@/services/workspace/hooks";
@@ -26,10 +26,9 @@ export function SessionCard({ session, title }: { session: Session; title: strin
 
   return (
     <Card className="flex-row flex-wrap items-center justify-end">
-      <Pressable
-        role="button"
+      <Touchable
         onPress={() => router.push(`/video/${session.id}`)}
-        className="shrink grow basis-48 active:opacity-70"
+        className="shrink grow basis-48"
       >
         <Summary
           icon={isClosed ? "file-document-outline" : "video-outline"}
@@ -37,7 +36,7 @@ export function SessionCard({ session, title }: { session: Session; title: strin
           detail={session.notes ? `${booking}. ${session.notes.replace(/\s+/g, " ")}` : booking}
           badge={<Tag {...describeStatus(session)} />}
         />
-      </Pressable>
+      </Touchable>
 
       {!isClosed && (
         <Button

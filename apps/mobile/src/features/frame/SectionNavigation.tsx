@@ -1,10 +1,11 @@
 import { formatInitials } from "@longlead/shared/format/names";
 import type { ReactElement } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { BrandMark } from "@/components/ui/BrandMark";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { useUnreadCount } from "@/features/inbox/queries";
 import { StatusPill } from "@/features/outbox/StatusPill";
 import { t } from "@/i18n";
@@ -27,12 +28,12 @@ function SectionTabs({ className }: { className: string }): ReactElement {
       {SECTION_NAMES.map((section) => {
         const isActive = section === activeSection;
         return (
-          <Pressable
+          <Touchable
             key={section}
             role="tab"
             aria-selected={isActive}
             onPress={() => openSection(section)}
-            className="grow items-center gap-0.5 py-2 active:opacity-70"
+            className="grow items-center gap-0.5 py-2"
           >
             <View
               className={`h-9 w-14 items-center justify-center rounded-field ${isActive ? "bg-accentTint" : "bg-card"}`}
@@ -53,7 +54,7 @@ function SectionTabs({ className }: { className: string }): ReactElement {
             >
               {t(`sections.${section}`)}
             </Text>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>
@@ -77,20 +78,19 @@ export function SectionRail(): ReactElement {
         <SectionTabs className="self-stretch" />
         <View className="grow" />
         <StatusPill />
-        <Pressable
-          role="button"
+        <Touchable
           aria-label={t("settings.signedInAs", {
             initials,
             member: member.displayName,
             practice: practice.name,
           })}
           onPress={() => openSection("settings")}
-          className="h-[46px] w-[46px] items-center justify-center rounded-field bg-accentTint active:opacity-70"
+          className="h-[46px] w-[46px] items-center justify-center rounded-field bg-accentTint"
         >
           <Text variant="row" color="accentInk" maxFontSizeMultiplier={1.2}>
             {initials}
           </Text>
-        </Pressable>
+        </Touchable>
       </ScrollView>
     </View>
   );

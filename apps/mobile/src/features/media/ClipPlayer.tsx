@@ -2,10 +2,11 @@ import { formatTimer } from "@longlead/shared/format/time";
 import { useIsFocused } from "expo-router";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { type ReactElement, useEffect } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { t } from "@/i18n";
 import { useAction } from "@/services/useAction";
 import { claimPlayback, releasePlayback, usePlaybackStore } from "@/stores/playback";
@@ -44,18 +45,17 @@ export function ClipPlayer({ source }: { source: MediaSource }): ReactElement {
           <ActiveClip uri={activeUri} />
         </View>
       ) : (
-        <Pressable
-          role="button"
+        <Touchable
           aria-label={t("media.playVideo")}
           onPress={runAction}
-          className="flex-1 items-center justify-center gap-1 active:opacity-70"
+          className="flex-1 items-center justify-center gap-1"
         >
           <Icon name="play-circle-outline" size={48} color="onPrimary" />
           <Text
             variant="label"
             color="onPrimary"
           >{`${t("media.video")}, ${formatTimer(source.durationSec ?? 0)}`}</Text>
-        </Pressable>
+        </Touchable>
       )}
     </View>
   );

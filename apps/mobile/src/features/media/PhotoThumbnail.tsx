@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Spinner } from "@/components/ui/Spinner";
+import { Touchable } from "@/components/ui/Touchable";
 import { t } from "@/i18n";
 import { useAction } from "@/services/useAction";
 
@@ -28,11 +29,10 @@ export function PhotoThumbnail({
 
   return (
     <>
-      <Pressable
-        role="button"
+      <Touchable
         aria-label={t("media.viewPhoto")}
         onPress={openViewer}
-        className="items-center justify-center bg-hairline active:opacity-70"
+        className="items-center justify-center bg-hairline"
         style={{
           minWidth: width,
           height: width / Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, aspectRatio)),
@@ -49,7 +49,7 @@ export function PhotoThumbnail({
         )}
         {query.isPending && <Spinner />}
         {query.isError && <Icon name="image-refresh-outline" size={32} />}
-      </Pressable>
+      </Touchable>
       {viewedUri !== null && <PhotoViewer uri={viewedUri} onClose={() => setViewedUri(null)} />}
     </>
   );

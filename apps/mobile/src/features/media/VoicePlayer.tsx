@@ -1,10 +1,11 @@
 import { formatTimer } from "@longlead/shared/format/time";
 import { useFocusEffect } from "expo-router";
 import { type ReactElement, useCallback } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { useIsSlow } from "@/components/ui/useIsSlow";
 import { t } from "@/i18n";
 import { useAction } from "@/services/useAction";
@@ -33,15 +34,14 @@ export function VoicePlayer({ source }: { source: MediaSource }): ReactElement {
   useFocusEffect(useCallback(() => () => releasePlayback(uri), [uri]));
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={
         isPlaying
           ? t("media.pauseVoice")
           : t("media.playVoice", { duration: formatTimer(durationSec) })
       }
       onPress={runAction}
-      className="min-h-11 flex-row items-center gap-2 bg-card py-1 pl-2.5 pr-3.5 active:opacity-70"
+      className="min-h-11 flex-row items-center gap-2 bg-card py-1 pl-2.5 pr-3.5"
     >
       <Icon name={isPlaying ? "pause" : playIcon} size={28} color="accentInk" />
       <View className="shrink flex-row items-center gap-[3px] overflow-hidden">
@@ -54,6 +54,6 @@ export function VoicePlayer({ source }: { source: MediaSource }): ReactElement {
         ))}
       </View>
       <Text color="accentInk">{formatTimer(positionSec ?? durationSec)}</Text>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { useLayout } from "@/components/layout/useLayout";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { t } from "@/i18n";
 
 import type { CallControl } from "./useMediaControls";
@@ -17,11 +18,10 @@ function RoundButton({
 }: CallControl & { fillClassName: string }): ReactElement {
   const { hasRail } = useLayout();
   return (
-    <Pressable
-      role="button"
+    <Touchable
       disabled={isDisabled}
       onPress={onPress}
-      className={`max-w-20 flex-1 items-center gap-1 active:opacity-70 ${isDisabled ? "opacity-45" : ""}`}
+      className={`max-w-20 flex-1 items-center gap-1 ${isDisabled ? "opacity-45" : ""}`}
     >
       <View
         className={`items-center justify-center rounded-full ${hasRail ? "h-14 w-14" : "h-12 w-12"} ${fillClassName}`}
@@ -31,7 +31,7 @@ function RoundButton({
       <Text variant="pill" color="onPrimary" className="text-center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

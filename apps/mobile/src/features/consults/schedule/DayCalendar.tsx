@@ -2,11 +2,12 @@ import { addMonths } from "date-fns/addMonths";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { type ComponentProps, type ReactElement, useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Calendar, type CalendarProps } from "react-native-calendars";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { t } from "@/i18n";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
@@ -18,13 +19,13 @@ function Day({ date, state, marking, onPress }: DayProps): ReactElement | null {
   if (!date) return null;
   const isDisabled = state === "disabled";
   return (
-    <Pressable
+    <Touchable
       role="radio"
       aria-label={format(parseISO(date.dateString), "EEEE, MMMM d, yyyy")}
       aria-checked={marking?.selected === true}
       disabled={isDisabled}
       onPress={() => onPress?.(date)}
-      className={`h-11 w-full items-center justify-center rounded-field active:opacity-70 ${marking?.selected ? "bg-primary" : "bg-card"} ${isDisabled ? "opacity-35" : ""}`}
+      className={`h-11 w-full items-center justify-center rounded-field ${marking?.selected ? "bg-primary" : "bg-card"} ${isDisabled ? "opacity-35" : ""}`}
     >
       <Text
         variant="strong"
@@ -33,7 +34,7 @@ function Day({ date, state, marking, onPress }: DayProps): ReactElement | null {
       >
         {date.day}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
