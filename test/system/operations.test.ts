@@ -1,5 +1,6 @@
 import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
 import { promisify } from "node:util";
 
 import { dropDatabase, ensureDatabase } from "@longlead/dev/support/databases";
@@ -15,7 +16,9 @@ import { expect, onTestFinished, test } from "vitest";
 import { createPhoneNumber, createScenario } from "../support/actors";
 import { getPhone } from "../support/phones";
 import { SERVER_BUNDLE, startServerProcess } from "../support/serverProcess";
+import { closeSockets, connectSocket } from "../support/sockets";
 import { startSuiteStack } from "../support/suite";
+import { waitUntil } from "../support/wait";
 import { CLINICAL_NOTE, createWorld, SMS_BODY } from "./support/world";
 
 const runProgram = promisify(execFile);
@@ -61,6 +64,27 @@ test("jobs go on after the database fails to record one's result", async () => {
     { body: "First" },
     { body: "Second" },
   ]);
+});
+
+test("a stopping server finishes a request whose socket it has already closed", async () => {
+  const { vet, client } = await createScenario(stack);
+  const socket = await connectSocket(stack.url, vet.credentials);
+  onTestFinished(closeSockets);
+  const message = { id: randomUUID(), conversationId: client.conversationId, body: "Last one" };
+
+  const { stopping } = await stack.context.db.runTransaction(async (transaction) => {
+    await transaction.execute(sql`LOCK rate_limits`);
+    socket.emit("message:send", message);
+    await stack.waitForBlockedQueries(1);
+    const stopping = stack.stopServer();
+    await waitUntil(() => socket.disconnected);
+    await setTimeout(500);
+    return { stopping };
+  });
+  await stopping;
+  await stack.startServer();
+
+  expect(await vet.getMessage(message)).toMatchObject({ body: "Last one" });
 });
 
 test("a missing setting stops the start with its name", async () => {

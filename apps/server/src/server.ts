@@ -9,6 +9,7 @@ import { createHttpApp } from "./http/app";
 import { jobHandlers } from "./jobs/handlers";
 import { startJobRunner } from "./jobs/runner";
 import { createSocketServer } from "./realtime/socketServer";
+import { createRequestTracker } from "./requestTracker";
 import { createRateLimiter } from "./security/rateLimiter";
 import { createSecrets } from "./security/secrets";
 import type { Settings } from "./settings";
@@ -37,8 +38,9 @@ export async function startServer(settings: Settings, services: Services): Promi
     rateLimiter: createRateLimiter(pool),
     availability: { since: services.clock.getDate() },
   };
-  const httpServer = createServer(createHttpApp(context));
-  sockets.attachServer(httpServer, context);
+  const tracker = createRequestTracker();
+  const httpServer = createServer(createHttpApp(context, tracker));
+  sockets.attachServer(httpServer, context, tracker);
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
   const jobRunner = startJobRunner(context, jobHandlers);
 
@@ -57,6 +59,7 @@ export async function startServer(settings: Settings, services: Services): Promi
       await Promise.all([sockets.close(), jobRunner.close()]);
       clearInterval(idleTimer);
       clearTimeout(drainTimer);
+      await tracker.waitForRequests();
       await pool.end();
     },
   };

@@ -4,6 +4,7 @@ import helmet from "helmet";
 
 import type { Context } from "../context";
 import { COMPANION_BUILD_DIRECTORY, CONSOLE_BUILD_DIRECTORY } from "../paths";
+import type { RequestTracker } from "../requestTracker";
 import type { Settings } from "../settings";
 import { normalizeError } from "./errors";
 import { createRequestLog, getRequestLogger } from "./requestLog";
@@ -41,12 +42,12 @@ const sendError: ErrorRequestHandler = (error, _request, response, next) => {
   response.status(status).json(body);
 };
 
-export function createHttpApp(context: Context): Express {
+export function createHttpApp(context: Context, tracker: RequestTracker): Express {
   return express()
     .set("trust proxy", context.settings.TRUST_PROXY)
     .set("etag", false)
     .use(createRequestLog(context.logger), createSecurityHeaders(context.settings), compression())
-    .use("/api", createApiRouter(context, apiRoutes))
+    .use("/api", createApiRouter(context, apiRoutes, tracker))
     .use("/companion", createWebBuildRouter(COMPANION_BUILD_DIRECTORY))
     .use(createWebBuildRouter(CONSOLE_BUILD_DIRECTORY))
     .use(sendError);

@@ -9,6 +9,7 @@ import ipaddr from "ipaddr.js";
 
 import type { Context } from "../context";
 import type { MediaFile } from "../media/queries";
+import type { RequestTracker } from "../requestTracker";
 import { authenticators } from "./authenticators";
 import { parseInput } from "./errors";
 import { getRequestLogger } from "./requestLog";
@@ -68,27 +69,40 @@ function sendOutput(endpoint: Endpoint, response: Response, output: unknown): vo
   }
 }
 
-export function createApiRouter(context: Context, routes: Route[]): Router {
+async function answerRequest(
+  context: Context,
+  { endpoint, handleRequest }: Route,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  response.set("Cache-Control", "no-store");
+  // A provider's signature covers its form. Every other body is read after authentication.
+  if (endpoint.access === "provider") await readFormBody(request, response);
+  const grant = await authenticators[endpoint.access](
+    { ...context, logger: getRequestLogger(response) },
+    request,
+  );
+  const input = {
+    ...grant,
+    id: readId(endpoint, request),
+    query: endpoint.query && parseInput(endpoint.query, request.query),
+    body: await readBody(endpoint, request, response),
+    remoteAddress: readRemoteAddress(request),
+  };
+  sendOutput(endpoint, response, await handleRequest(input as never));
+}
+
+export function createApiRouter(
+  context: Context,
+  routes: Route[],
+  { trackRequest }: RequestTracker,
+): Router {
   const router = express.Router();
-  for (const { endpoint, handleRequest } of routes) {
-    const method = endpoint.method.toLowerCase() as Lowercase<Endpoint["method"]>;
-    router[method](endpoint.path, async (request, response) => {
-      response.set("Cache-Control", "no-store");
-      // A provider's signature covers its form. Every other body is read after authentication.
-      if (endpoint.access === "provider") await readFormBody(request, response);
-      const grant = await authenticators[endpoint.access](
-        { ...context, logger: getRequestLogger(response) },
-        request,
-      );
-      const input = {
-        ...grant,
-        id: readId(endpoint, request),
-        query: endpoint.query && parseInput(endpoint.query, request.query),
-        body: await readBody(endpoint, request, response),
-        remoteAddress: readRemoteAddress(request),
-      };
-      sendOutput(endpoint, response, await handleRequest(input as never));
-    });
+  for (const route of routes) {
+    const method = route.endpoint.method.toLowerCase() as Lowercase<Endpoint["method"]>;
+    router[method](route.endpoint.path, (request, response) =>
+      trackRequest(answerRequest(context, route, request, response)),
+    );
   }
   router.use(() => {
     throw createError("not_found");

@@ -3,6 +3,7 @@ import * as z from "zod";
 
 import type { Caller, Context } from "../context";
 import { normalizeError, parseInput } from "../http/errors";
+import type { RequestTracker } from "../requestTracker";
 import type { AppNamespace, AppSocket, RequestHandlers, SocketData } from "./socketTypes";
 
 const handshakeSchema = z.object({
@@ -24,6 +25,7 @@ export function attachNamespace<Protocol extends CommonProtocol, SocketCaller ex
   context: Context,
   namespace: AppNamespace,
   definition: NamespaceDefinition<Protocol, SocketCaller>,
+  { trackRequest }: RequestTracker,
 ): void {
   type RequestName = keyof Protocol["requests"] & string;
 
@@ -49,7 +51,8 @@ export function attachNamespace<Protocol extends CommonProtocol, SocketCaller ex
   }
 
   namespace.use((socket, next) => {
-    definition.authenticateSocket(context, handshakeSchema.parse(socket.handshake.auth)).then(
+    const handshake = handshakeSchema.parse(socket.handshake.auth);
+    trackRequest(definition.authenticateSocket(context, handshake)).then(
       (data) => {
         socket.data = data;
         next();
@@ -66,7 +69,7 @@ export function attachNamespace<Protocol extends CommonProtocol, SocketCaller ex
     void socket.join(definition.getRoom(socket.data));
     for (const name of Object.keys(definition.schemas) as RequestName[]) {
       socket.on<string>(name, (payload: unknown, acknowledge: unknown) => {
-        void answerRequest(socket, name, payload).then((answer) => {
+        void trackRequest(answerRequest(socket, name, payload)).then((answer) => {
           if (typeof acknowledge === "function") (acknowledge as (answer: unknown) => void)(answer);
         });
       });

@@ -8,6 +8,7 @@ import { type DefaultEventsMap, Server, type Socket } from "socket.io";
 
 import { companionNamespace } from "../companion/namespace";
 import type { Context } from "../context";
+import type { RequestTracker } from "../requestTracker";
 import type { Bus, BusMessage } from "./bus";
 import { emitBusMessage } from "./fanOut";
 import { attachNamespace } from "./namespace";
@@ -26,7 +27,7 @@ const RELAY_EVENT = "bus:batch";
 
 interface SocketServer {
   bus: Bus;
-  attachServer(httpServer: HttpServer, context: Context): void;
+  attachServer(httpServer: HttpServer, context: Context, tracker: RequestTracker): void;
   /** Also closes the attached HTTP server. */
   close(): Promise<void>;
 }
@@ -80,10 +81,10 @@ export function createSocketServer(pool: pg.Pool, logger: Logger): SocketServer 
           pushStaffAlerts(context, message.practiceId, message.changes).catch(logFailure);
       },
     },
-    attachServer(httpServer, serverContext) {
+    attachServer(httpServer, serverContext, tracker) {
       context = serverContext;
-      attachNamespace(context, namespaces.staff, staffNamespace);
-      attachNamespace(context, namespaces.companion, companionNamespace);
+      attachNamespace(context, namespaces.staff, staffNamespace, tracker);
+      attachNamespace(context, namespaces.companion, companionNamespace, tracker);
       // The periodic check covers token expiry and a lost `access_revoked` message.
       accessTimer = setInterval(checkAccess, ACCESS_CHECK_INTERVAL_MS);
       io.attach(httpServer);
