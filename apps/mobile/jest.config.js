@@ -12,6 +12,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   testTimeout: 120_000,
+  // One for each platform. On two cores the default is one.
+  maxWorkers: 2,
   // React Query's five-minute garbage collection timers would keep the process alive.
   forceExit: true,
   projects: ["ios", "android"].map((platform) => ({

@@ -1,4 +1,5 @@
 import express, { type Router } from "express";
+import servePrecompressed from "express-static-gzip";
 
 const HASHED_ASSET_PATHS = ["/assets", "/_expo"];
 
@@ -8,7 +9,10 @@ export function createWebBuildRouter(buildDirectory: string): Router {
   for (const path of HASHED_ASSET_PATHS) {
     router.use(
       path,
-      express.static(buildDirectory + path, { immutable: true, maxAge: "1y", fallthrough: false }),
+      servePrecompressed(buildDirectory + path, {
+        enableBrotli: true,
+        serveStatic: { immutable: true, maxAge: "1y", fallthrough: false },
+      }),
     );
   }
   router.use(express.static(buildDirectory));
