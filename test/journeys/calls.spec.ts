@@ -55,6 +55,7 @@ test("an outgoing call is followed live, shrinks to a bar, and survives a restar
   await page.reload();
   await pressButton(page, "Show call");
   await pressButton(page, "Hang up");
+  await expect(getButton(page, "Call back")).toBeVisible();
   await pressButton(page, "Add a note");
   await getField(page, "Note").fill("Advised rest.");
   await pressInDialog(page, "Save");

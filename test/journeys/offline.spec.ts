@@ -7,7 +7,13 @@ import { clientsApi } from "@longlead/shared/api/clients";
 import { HOUR_MS } from "@longlead/shared/durations";
 import { expect, type Page } from "@playwright/test";
 
-import { createPractice, createStaff, signInStaff, SUPPORT_STAFF } from "../support/actors";
+import {
+  createPractice,
+  createStaff,
+  getDaytimeZone,
+  signInStaff,
+  SUPPORT_STAFF,
+} from "../support/actors";
 import { getPhone } from "../support/phones";
 import { startTcpProxy, type TcpProxy } from "../support/tcpProxy";
 import { test as base } from "./support/fixtures";
@@ -63,6 +69,7 @@ test("a cold start without a network shows cached lists and an unopened thread @
     pets: [{ name: "Clover", species: "rabbit" }],
   });
   await vet.addClient({ firstName: "Mara", lastName: "Lindqvist", pets: [] });
+  await practice.changeSetup({ timezone: getDaytimeZone() });
   await vet.bookSession(client);
   await getPhone(stack, other).sendText(practice, "She has not touched her hay");
   await getPhone(stack, other).sendText(practice, "Since last night");

@@ -32,6 +32,7 @@ import {
   pressInDialog,
   sendMessage,
   signIn,
+  waitForRecordedSeconds,
 } from "./support/steps";
 
 const LONG_NAME = "Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh";
@@ -218,7 +219,8 @@ for (const { name, viewport, isDark, hasLongNames, hasLargeText } of VARIANTS) {
       await page.goto(getThreadPath(client));
       await expectText(page, "Not delivered: phone unreachable");
       await pressButton(page, "Record voice message");
-      await inspectWhenShown(page, "recording", "0:01");
+      await waitForRecordedSeconds(page, 1);
+      await inspectScreen(page, "recording");
       await pressButton(page, "Cancel recording");
 
       const companion = await openCompanion(client);

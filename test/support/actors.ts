@@ -33,6 +33,12 @@ export function createPhoneNumber(): string {
   return `+1202555${1000 + phoneNumberCount}`;
 }
 
+/** A time zone whose date does not change within the next hours. */
+export function getDaytimeZone(): string {
+  const utcHour = new Date().getUTCHours();
+  return utcHour >= 6 && utcHour < 18 ? "Atlantic/Reykjavik" : "Pacific/Auckland";
+}
+
 export interface PracticeOptions {
   /** `full`: validated caller and a texting number. `provider`: an account but neither. */
   setup?: "full" | "provider" | "none";

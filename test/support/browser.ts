@@ -20,6 +20,28 @@ export const ALL_PERMISSIONS = [
   "clipboard-write",
 ];
 
+const DISABLED_FEATURES = [
+  // These start renderers that no test uses, which take a fifth of the journeys' CPU time.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "PreloadTopChromeWebUI",
+  "SpareRendererForSitePerProcess",
+  // Chromium reads only the last --disable-features, so the rest repeat Playwright's.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "ThirdPartyStoragePartitioning",
+];
+
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? "")
     .split(delimiter)
@@ -35,6 +57,7 @@ export function getLaunchOptions({ cameraFrameRate = 20 } = {}): LaunchOptions {
     args: [
       `--use-fake-device-for-media-stream=device-count=2,fps=${cameraFrameRate}`,
       "--allow-loopback-in-peer-connection",
+      `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   };
 }

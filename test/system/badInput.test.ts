@@ -12,7 +12,7 @@ import { createScenario } from "../support/actors";
 import { connectRecordingSocket } from "../support/sockets";
 import { startSuiteStack } from "../support/suite";
 import { EVENT_SAMPLES, ROUTE_RULES, type SampleRequest, sendSample } from "./support/routeRules";
-import { createWorld } from "./support/world";
+import { createSettledWorld, createWorld } from "./support/world";
 
 const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 30);
 const stack = await startSuiteStack();
@@ -90,7 +90,7 @@ function mutateRequest(sample: SampleRequest): fc.Arbitrary<SampleRequest>[] {
     );
 }
 
-const sampleWorld = await createWorld(stack);
+const sampleWorld = await createSettledWorld(stack);
 const routesWithInput = Object.entries(ROUTE_RULES).filter(
   ([, [, buildSample]]) => Object.keys(buildSample(sampleWorld)).length > 0,
 );

@@ -20,10 +20,16 @@ import {
   type Sender,
   sendSample,
 } from "./support/routeRules";
-import { CLINICAL_NOTE, createWorld, SMS_BODY, type World } from "./support/world";
+import {
+  CLINICAL_NOTE,
+  createSettledWorld,
+  createWorld,
+  SMS_BODY,
+  type World,
+} from "./support/world";
 
 const stack = await startSuiteStack();
-const world = await createWorld(stack);
+const world = await createSettledWorld(stack);
 const foreign = await createScenario(stack);
 const otherClient = await linkCompanion(stack, await world.vet.addClient({ firstName: "Owen" }));
 const removedMember = await createStaff(stack, world.practice);

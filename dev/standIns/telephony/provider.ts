@@ -1,6 +1,6 @@
 import { once } from "node:events";
 
-import { LOOPBACK, startHttpServer } from "../../support/httpServer";
+import { findFreePort, LOOPBACK, startHttpServer } from "../../support/httpServer";
 import { API_BASE_PATH, createRestApi } from "./restApi";
 import { createState, type TelephonyState } from "./state";
 
@@ -24,7 +24,11 @@ export async function startTelephony(getDate: () => Date): Promise<TelephonyStan
       .writeHead(media ? 200 : 404, media && { "Content-Type": media.contentType })
       .end(media?.bytes);
   });
-  const api = await startHttpServer(createRestApi(state, mediaHost.url));
+  const api = await startHttpServer(
+    createRestApi(state, mediaHost.url),
+    LOOPBACK,
+    await findFreePort(),
+  );
   state.baseUrl = api.url + API_BASE_PATH;
 
   return {

@@ -43,7 +43,7 @@ export async function inspectScreen(page: Page, name: string): Promise<void> {
   // Polling lets a fade-in finish, during which the contrast is too low.
   await expect
     .configure({ soft: true })
-    .poll(() => findSeriousViolations(page), { message: `axe: ${name}`, timeout: 5000 })
+    .poll(() => findSeriousViolations(page), { message: `axe: ${name}` })
     .toEqual([]);
   expect.soft(await page.evaluate(findOverflowingText), `overflow: ${name}`).toEqual([]);
   const directory = process.env.SCREENSHOT_DIRECTORY;

@@ -4,6 +4,7 @@ import { drawPetPhoto } from "@longlead/dev/samples/media";
 import { getRevision } from "@longlead/server/changes/queries";
 import { callsApi } from "@longlead/shared/api/calls";
 import { sessionsApi } from "@longlead/shared/api/sessions";
+import { MINUTE_MS } from "@longlead/shared/durations";
 
 import { createScenario, linkCompanion } from "../../support/actors";
 import type { Stack } from "../../support/stack";
@@ -58,3 +59,10 @@ export async function createWorld(stack: Stack) {
   };
 }
 export type World = Awaited<ReturnType<typeof createWorld>>;
+
+/** A world for a whole file. Its presence and nudge deadlines have passed, so no job writes to it. */
+export async function createSettledWorld(stack: Stack): Promise<World> {
+  const world = await createWorld(stack);
+  await stack.advanceClock(3 * MINUTE_MS);
+  return world;
+}

@@ -150,7 +150,11 @@ describe("the shared inbox", () => {
     const { vet, client } = await createChat();
     const seenIds = new Set<string>();
     let revision = 0;
-    const sending = Promise.all(Array.from({ length: 250 }, () => vet.sendMessage(client)));
+    const sending = Promise.all(
+      Array.from({ length: 10 }, async () => {
+        for (let index = 0; index < 25; index += 1) await vet.sendMessage(client);
+      }),
+    );
     await expect
       .poll(async () => {
         const page = await vet.api.sendRequest(practicesApi.listChanges, {

@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@longlead/shared/durations";
 import {
   createScenario,
   createStaff,
+  getDaytimeZone,
   linkCompanion,
   SUPPORT_STAFF,
 } from "@longlead/test/support/actors";
@@ -63,7 +64,8 @@ describe("booking", () => {
   });
 
   test("lists only today's sessions under Video today", async () => {
-    const { vet, client } = await createScenario(stack);
+    const { practice, vet, client } = await createScenario(stack);
+    await practice.changeSetup({ timezone: getDaytimeZone() });
     await vet.bookSession(await vet.addClient(), { scheduledAt: getTimeIn(2 * DAY_MS) });
     await vet.bookSession(client);
     const { items } = await vet.api.sendRequest(conversationsApi.listConversations, {
