@@ -130,6 +130,23 @@ test("a refused caller ID is explained, and the member chooses to call from thei
     .toMatchObject([{ route: "device", callerIdShown: "mobile" }, { status: "failed" }]);
 });
 
+test("a dial that fails without a reason also offers the member's own phone", async ({
+  scenario: { practice, vet, client },
+  stack,
+  openConsole,
+}) => {
+  practice.account.validatedNumbers.length = 0;
+  stack.telephony.state.faults.interceptWebhook = ({ fields }, deliverWebhook) => {
+    delete fields.ErrorCode;
+    return deliverWebhook();
+  };
+  const page = await openConsole(vet, `/calls/dial?clientId=${client.id}`);
+  await pressButton(page, "Call");
+  await getPhone(stack, vet).acceptCall();
+  await expectText(page, "The provider could not ring the client.");
+  await expect(getButton(page, "Call from my phone")).toBeEnabled();
+});
+
 test("a call from the phone's own dialer is logged, and the member is asked how it went", async ({
   stack,
   openConsole,

@@ -262,6 +262,18 @@ test("two tabs neither lose nor double each other's messages", async ({
   expect(listSentTexts()).toEqual(["Message 0", "Message 1", "Message 2", "Message 3"]);
 });
 
+test("a draft sent from one companion tab is cleared in the other", async ({
+  scenario: { client },
+  openCompanion,
+}) => {
+  const firstTab = await openCompanion(client);
+  await getField(firstTab, "Message").fill("Much better");
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto("/companion/");
+  await pressButton(secondTab, "Send");
+  await expect(getField(firstTab, "Message")).toHaveValue("");
+});
+
 test("full storage is reported and leaves the text in the composer", async ({
   offlineThread: page,
 }) => {

@@ -375,6 +375,22 @@ test.describe("notes", () => {
     await expect.poll(async () => (await vet.getSession(session)).notes).toBe("Mild redness.");
   });
 
+  test("that are unsaved show in the member's other tab", async ({
+    stack,
+    scenario: { vet },
+    booking: { session },
+    openConsole,
+  }) => {
+    const firstTab = await openConsole(vet, `/video/${session.id}`);
+    const secondTab = await firstTab.context().newPage();
+    await secondTab.goto(`/video/${session.id}`);
+    for (const tab of [firstTab, secondTab])
+      await expect(getField(tab, "Clinical notes")).toBeVisible();
+    await stack.stopServer();
+    await getField(firstTab, "Clinical notes").fill("Mild redness.");
+    await expect(getField(secondTab, "Clinical notes")).toHaveValue("Mild redness.");
+  });
+
   test("from two members at once are both kept, with a notice", async ({
     scenario: { vet },
     booking: { session },

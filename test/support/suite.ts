@@ -11,7 +11,7 @@ export async function startSuiteStack(options?: Parameters<typeof startStack>[0]
   afterEach(() => {
     closeSockets();
     stack.telephony.state.faults = createFaults();
-    stack.network.faults.isUnavailable = false;
+    stack.network.faults = {};
     expect(stack.logLines.splice(0).filter((line) => line.includes("unexpected error"))).toEqual(
       [],
     );

@@ -22,7 +22,8 @@ export interface NetworkStandIn {
   clientSecret: string;
   /** Mutable, so that a membership can be added or made to lapse. */
   accounts: NetworkAccount[];
-  faults: { isUnavailable: boolean };
+  /** Requests whose path starts with `unavailablePath` answer 503. */
+  faults: { unavailablePath?: string };
   close: () => Promise<void>;
 }
 
@@ -43,7 +44,7 @@ export async function startNetwork({
     clientId: "longlead",
     clientSecret: randomUUID(),
     accounts: [],
-    faults: { isUnavailable: false },
+    faults: {},
     close,
   };
 
@@ -68,6 +69,7 @@ export async function startNetwork({
       keys: [SIGNING_KEY],
     },
     features: { devInteractions: { enabled: false } },
+    rotateRefreshToken: true,
     ttl: {
       AccessToken: HOUR_SECONDS,
       IdToken: HOUR_SECONDS,
@@ -86,9 +88,11 @@ export async function startNetwork({
     },
   });
 
-  app.use((_request, response, next) =>
-    network.faults.isUnavailable ? void response.sendStatus(503) : next(),
-  );
+  app.use((request, response, next) => {
+    const { unavailablePath } = network.faults;
+    if (unavailablePath && request.path.startsWith(unavailablePath)) response.sendStatus(503);
+    else next();
+  });
   app.use(createSignInRoutes(provider, network.accounts, mailer), provider.callback());
   return network;
 }

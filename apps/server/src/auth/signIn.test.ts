@@ -144,14 +144,23 @@ describe("losing access", () => {
 
   test("a network outage signs nobody out", async () => {
     const { token, member } = await signIn(createNetworkAccount(stack));
-    stack.network.faults.isUnavailable = true;
+    stack.network.faults.unavailablePath = "/";
     await stack.advanceClock(2 * DAY_MS);
+    expect((await getAccount(token)).member.id).toBe(member.id);
+  });
+
+  test("an outage just after the refresh token rotates signs nobody out", async () => {
+    const { token, member } = await signIn(createNetworkAccount(stack));
+    stack.network.faults.unavailablePath = "/me";
+    await stack.advanceClock(2 * DAY_MS);
+    stack.network.faults = {};
+    await stack.advanceClock(DAY_MS);
     expect((await getAccount(token)).member.id).toBe(member.id);
   });
 
   test("a token expires 14 days after the last verification", async () => {
     const { token } = await signIn(createNetworkAccount(stack));
-    stack.network.faults.isUnavailable = true;
+    stack.network.faults.unavailablePath = "/";
     await stack.advanceClock(15 * DAY_MS);
     await expect(getAccount(token)).rejects.toMatchObject({ status: 401 });
   });

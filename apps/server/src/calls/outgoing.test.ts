@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { callsApi } from "@longlead/shared/api/calls";
-import { SECOND_MS } from "@longlead/shared/durations";
+import { HOUR_MS, SECOND_MS } from "@longlead/shared/durations";
 import type { CallInput } from "@longlead/shared/schemas/calls";
 import { createScenario, createStaff, type PracticeOptions } from "@longlead/test/support/actors";
 import { getPhone } from "@longlead/test/support/phones";
@@ -136,6 +136,18 @@ describe("the log ends with the client leg's duration", () => {
     const { listCalls, expected } = await holdCall();
     await stack.advanceClock(30 * SECOND_MS);
     expect(await listCalls()).toMatchObject(expected);
+  });
+
+  test("or at most the first leg's, when the provider lists no client leg", async () => {
+    const { listCalls, memberPhone } = await holdCall(stack.stopServer);
+    state.legs = state.legs.filter(({ parentSid }) => !parentSid);
+    await stack.advanceClock(HOUR_MS);
+    await stack.startServer();
+    await expect
+      .poll(listCalls)
+      .toMatchObject([
+        { outcome: "completed", durationSec: memberPhone.listLegs()[0]!.durationSec },
+      ]);
   });
 
   test("when the server is down as the call ends", async () => {
