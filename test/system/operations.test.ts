@@ -4,6 +4,7 @@ import { setTimeout } from "node:timers/promises";
 import { promisify } from "node:util";
 
 import { dropDatabase, ensureDatabase } from "@longlead/dev/support/databases";
+import { startServer } from "@longlead/server/server";
 import { authApi } from "@longlead/shared/api/auth";
 import { createApiClient } from "@longlead/shared/api/client";
 import { clientsApi } from "@longlead/shared/api/clients";
@@ -64,6 +65,12 @@ test("jobs go on after the database fails to record one's result", async () => {
     { body: "First" },
     { body: "Second" },
   ]);
+});
+
+test("a server can be stopped as soon as it has started", async () => {
+  const server = await startServer({ ...stack.context.settings, PORT: 0 }, stack.context);
+
+  await expect(server.close()).resolves.toBeUndefined();
 });
 
 test("a stopping server finishes a request whose socket it has already closed", async () => {

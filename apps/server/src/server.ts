@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { setTimeout as delay } from "node:timers/promises";
 
 import type { Context, Services } from "./context";
 import { createDatabase, createPool } from "./database/database";
@@ -15,6 +16,7 @@ import { createSecrets } from "./security/secrets";
 import type { Settings } from "./settings";
 
 const DRAIN_TIMEOUT_MS = 10_000;
+const POOL_END_TIMEOUT_MS = 1000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 
 export interface RunningServer {
@@ -60,7 +62,8 @@ export async function startServer(settings: Settings, services: Services): Promi
       clearInterval(idleTimer);
       clearTimeout(drainTimer);
       await tracker.waitForRequests();
-      await pool.end();
+      // A socket adapter that is closed while it connects never releases its connection.
+      await Promise.race([pool.end(), delay(POOL_END_TIMEOUT_MS)]);
     },
   };
 }
