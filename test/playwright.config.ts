@@ -7,12 +7,13 @@ export default defineConfig({
   outputDir: "../test-results",
   globalSetup: "./support/buildApps.ts",
   fullyParallel: true,
-  workers: 2,
+  // Some journeys mostly wait, so it takes three to keep two cores busy.
+  workers: 3,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",
   use: {
-    // One machine encodes every participant's video, for two journeys at once.
+    // One machine encodes every participant's video, for several journeys at once.
     launchOptions: getLaunchOptions({ cameraFrameRate: 5 }),
     actionTimeout: 20_000,
     timezoneId: "America/New_York",

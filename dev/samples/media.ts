@@ -36,8 +36,8 @@ export function createWavTone(durationSec: number): Buffer {
   return wav;
 }
 
-export function drawPetPhoto(): Promise<Buffer> {
-  const picture = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" viewBox="0 0 120 90">
+export function drawPetPhoto(width = 1200): Promise<Buffer> {
+  const picture = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width * 0.75}" viewBox="0 0 120 90">
     <rect width="120" height="90" fill="#BFDDE4"/><rect y="62" width="120" height="28" fill="#93BE86"/>
     <ellipse cx="60" cy="88" rx="24" ry="24" fill="#D9A566"/><circle cx="60" cy="42" r="23" fill="#E6B877"/>
     <ellipse cx="37" cy="42" rx="8" ry="17" fill="#A8743F" transform="rotate(14 37 42)"/>

@@ -1,9 +1,10 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
-import type { SignInResult } from "@longlead/shared/schemas/auth";
 import type { CompanionLink } from "@longlead/shared/schemas/companion";
-import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
+import type { LaunchOptions, Page } from "@playwright/test";
+
+import type { TestStaff } from "./actors";
 
 export const VIEWPORTS = {
   tablet: { width: 1180, height: 820 },
@@ -62,30 +63,31 @@ export function getLaunchOptions({ cameraFrameRate = 20 } = {}): LaunchOptions {
   };
 }
 
-function buildStorageState(
-  origin: string,
-  entries: Record<string, string>,
-): BrowserContextOptions["storageState"] {
+export type StorageEntries = Record<string, string>;
+
+/** What the console stores after a sign-in. */
+export function buildConsoleStorage({ signInResult, credentials }: TestStaff): StorageEntries {
+  const { token, ...account } = signInResult;
   return {
-    cookies: [],
-    origins: [
-      { origin, localStorage: Object.entries(entries).map(([name, value]) => ({ name, value })) },
-    ],
+    "member-token": token,
+    "installation\\account": JSON.stringify({ ...account, practiceId: credentials.practiceId }),
   };
 }
 
-/** What the console stores after a sign-in. */
-export function buildConsoleState(
-  origin: string,
-  { token, ...account }: SignInResult,
-  practiceId: string | null,
-) {
-  return buildStorageState(origin, {
-    "member-token": token,
-    "installation\\account": JSON.stringify({ ...account, practiceId }),
-  });
+export function buildCompanionStorage(link: CompanionLink): StorageEntries {
+  return { "companion/device/link": JSON.stringify(link) };
 }
 
-export function buildCompanionState(origin: string, link: CompanionLink) {
-  return buildStorageState(origin, { "companion/device/link": JSON.stringify(link) });
+/** Playwright's `storageState` would open a second window to write the entries. */
+export async function loadWithStorage(
+  page: Page,
+  url: string,
+  entries: StorageEntries = {},
+): Promise<void> {
+  const script = await page.addInitScript(
+    (values) => void Object.assign(localStorage, values),
+    entries,
+  );
+  await page.goto(url);
+  await script.dispose();
 }

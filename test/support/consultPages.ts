@@ -1,9 +1,16 @@
-import type { Browser, BrowserContextOptions, Page } from "@playwright/test";
+import type { Browser, Page } from "@playwright/test";
 
 import { installProbes } from "../journeys/support/probes";
 import { getButton } from "../journeys/support/steps";
 import { createScenario, linkCompanion, PRACTICE_NAME, type TestStaff } from "./actors";
-import { ALL_PERMISSIONS, buildCompanionState, buildConsoleState, VIEWPORTS } from "./browser";
+import {
+  ALL_PERMISSIONS,
+  buildCompanionStorage,
+  buildConsoleStorage,
+  loadWithStorage,
+  type StorageEntries,
+  VIEWPORTS,
+} from "./browser";
 import type { Stack } from "./stack";
 
 export interface Parties<Value> {
@@ -14,10 +21,9 @@ export interface Parties<Value> {
 export async function openPage(
   browser: Browser,
   url: string,
-  storageState?: BrowserContextOptions["storageState"],
+  storage?: StorageEntries,
 ): Promise<Page> {
   const page = await browser.newPage({
-    storageState,
     viewport: VIEWPORTS.tablet,
     permissions: ALL_PERMISSIONS,
     serviceWorkers: "block",
@@ -25,7 +31,7 @@ export async function openPage(
   // tsx wraps named functions in this helper, including those that are evaluated in the page.
   await page.addInitScript("window.__name = (target) => target");
   await page.addInitScript(installProbes);
-  await page.goto(url);
+  await loadWithStorage(page, url, storage);
   return page;
 }
 
@@ -35,11 +41,7 @@ export function openConsole(
   staff: TestStaff,
   path: string,
 ): Promise<Page> {
-  return openPage(
-    browser,
-    stack.url + path,
-    buildConsoleState(stack.url, staff.signInResult, staff.credentials.practiceId),
-  );
+  return openPage(browser, stack.url + path, buildConsoleStorage(staff));
 }
 
 /** Leaves the client in the room and the vet on the preview. */
@@ -60,7 +62,7 @@ export async function openConsult(
   const clientPage = await openPage(
     browsers.client,
     `${stack.url}/companion/`,
-    buildCompanionState(stack.url, link),
+    buildCompanionStorage(link),
   );
   await getButton(clientPage, "Join").click();
   await getButton(clientPage, "Join consult").click();

@@ -14,7 +14,13 @@ import {
   type Scenario,
   type TestStaff,
 } from "../../support/actors";
-import { ALL_PERMISSIONS, buildCompanionState, buildConsoleState } from "../../support/browser";
+import {
+  ALL_PERMISSIONS,
+  buildCompanionStorage,
+  buildConsoleStorage,
+  loadWithStorage,
+  type StorageEntries,
+} from "../../support/browser";
 import { type Stack, startStack } from "../../support/stack";
 import { installProbes } from "./probes";
 
@@ -29,7 +35,11 @@ interface Fixtures {
   initScript: string;
   /** Console errors and external requests. A journey fails unless it removes those it expects. */
   browserProblems: string[];
-  openPage: (path: string, options?: BrowserContextOptions) => Promise<Page>;
+  openPage: (
+    path: string,
+    options?: BrowserContextOptions,
+    storage?: StorageEntries,
+  ) => Promise<Page>;
   openConsole: (staff: TestStaff, path?: string, options?: BrowserContextOptions) => Promise<Page>;
   openCompanion: (client: Client, options?: BrowserContextOptions) => Promise<Page>;
 }
@@ -74,7 +84,7 @@ export const test = base.extend<Fixtures>({
 
   async openPage({ browser, stack, browserProblems, initScript }, use) {
     const contexts: BrowserContext[] = [];
-    await use(async (path, options) => {
+    await use(async (path, options, storage) => {
       const context = await browser.newContext({
         baseURL: stack.url,
         permissions: ALL_PERMISSIONS,
@@ -86,34 +96,23 @@ export const test = base.extend<Fixtures>({
       await context.addInitScript(installProbes);
       await context.addInitScript(initScript);
       const page = await context.newPage();
-      await page.goto(path);
+      await loadWithStorage(page, path, storage);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  openConsole: ({ stack, openPage }, use) =>
-    use((staff, path = "/inbox", options) =>
-      openPage(path, {
-        storageState: buildConsoleState(
-          options?.baseURL ?? stack.url,
-          staff.signInResult,
-          staff.credentials.practiceId,
-        ),
-        ...options,
-      }),
-    ),
+  openConsole: ({ openPage }, use) =>
+    use((staff, path = "/inbox", options) => openPage(path, options, buildConsoleStorage(staff))),
 
   openCompanion: ({ stack, openPage }, use) =>
     use(async (client, options) => {
       const { credentials } = await linkCompanion(stack, client);
-      return openPage("/companion/", {
-        storageState: buildCompanionState(stack.url, {
-          ...credentials,
-          conversationId: client.conversationId,
-          practiceName: PRACTICE_NAME,
-        }),
-        ...options,
-      });
+      const link = {
+        ...credentials,
+        conversationId: client.conversationId,
+        practiceName: PRACTICE_NAME,
+      };
+      return openPage("/companion/", options, buildCompanionStorage(link));
     }),
 });

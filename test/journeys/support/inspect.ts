@@ -1,7 +1,14 @@
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 import { join } from "node:path";
 
 import { expect, type Page, test } from "@playwright/test";
-import axe from "axe-core";
+import type axe from "axe-core";
+
+const AXE_SOURCE = readFileSync(
+  createRequire(import.meta.url).resolve("axe-core/axe.min.js"),
+  "utf8",
+);
 
 /** Lists text that extends past the window's edge, unless a horizontal scroller holds it. */
 function findOverflowingText(): string[] {
@@ -25,9 +32,9 @@ function findOverflowingText(): string[] {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    "axe.run({ resultTypes: ['violations'] })",
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(AXE_SOURCE);
+  const violations = await page.evaluate<axe.Result[]>(
+    "axe.run({ resultTypes: ['violations'], selectors: false }).then((result) => result.violations)",
   );
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

@@ -16,7 +16,7 @@ export const SMS_BODY = "Sent by text only";
 export async function createWorld(stack: Stack) {
   const { practice, vet, client } = await createScenario(stack);
   const companion = await linkCompanion(stack, client);
-  const photo = await drawPetPhoto();
+  const photo = await drawPetPhoto(120);
   const appMedia = await vet.uploadMedia(photo);
   const smsMedia = await vet.uploadMedia(photo);
   const message = await vet.sendMessage(client, { mediaId: appMedia.id });
