@@ -85,6 +85,12 @@ test.describe("a double tap", () => {
     await expectText(page, "Calling the client");
   });
 
+  test("on a key enters its digit twice", async ({ scenario: { vet }, openConsole }) => {
+    const page = await openConsole(vet, "/calls/dial");
+    await getButton(page, "5").dblclick();
+    await expect(getField(page, "Phone number")).toHaveValue("55");
+  });
+
   test("on Hang up does not call back", async ({ scenario: { vet, client }, openConsole }) => {
     const page = await openConsole(vet, `/calls/dial?clientId=${client.id}`);
     await pressButton(page, "Call");

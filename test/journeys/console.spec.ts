@@ -141,6 +141,14 @@ test.describe("navigation", () => {
     await expect(getField(page, "Message")).toHaveValue("Half a thought");
   });
 
+  test("Enter opens one section after another", async ({ scenario: { vet }, openConsole }) => {
+    const page = await openConsole(vet);
+    for (const name of ["Video", "Calls"]) {
+      await page.getByRole("tab", { name }).press("Enter");
+      await expect(page).toHaveURL(`/${name.toLowerCase()}`);
+    }
+  });
+
   test("a link to a missing record says so", async ({ scenario: { vet }, openConsole }) => {
     await expectText(
       await openConsole(vet, "/clients/00000000-0000-4000-8000-000000000000"),

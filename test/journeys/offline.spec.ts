@@ -163,6 +163,17 @@ test("a queued message can be edited, and another discarded", async ({
   await expect.poll(listSentTexts).toEqual(["Give 5 mg"]);
 });
 
+test("a tap beside the dialog keeps the edit of a queued message", async ({
+  offlineThread: page,
+}) => {
+  await sendMessage(page, "Give 10 mg");
+  await pressButton(page, /^Offline\. Show unsent/);
+  await pressInDialog(page, "Edit");
+  await getField(page, "Message text").fill("Give 5 mg");
+  await page.mouse.click(5, 5);
+  await expect(getField(page, "Message text")).toHaveValue("Give 5 mg");
+});
+
 test("a message that waited for over 24 hours asks before it goes", async ({
   offlineThread: page,
   link,

@@ -235,6 +235,8 @@ for (const { name, viewport, isDark, hasLongNames, hasLargeText } of VARIANTS) {
       await inspectScreen(page, "calls-offline");
       await pressButton(page, /Show unsent messages/);
       await inspectWhenShown(page, "unsent", "Unsent messages");
+      await pressInDialog(page, "Edit");
+      await inspectWhenShown(page, "unsent-edit", "Edit unsent message");
     });
   });
 }

@@ -9,7 +9,7 @@ import { App } from "./App";
 
 /** The first click of a double click may have put another button under the pointer. */
 function dropSecondClick(event: MouseEvent): void {
-  if (event.detail !== 2) return;
+  if (event.detail < 2) return;
   event.preventDefault();
   event.stopPropagation();
 }

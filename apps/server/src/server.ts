@@ -61,7 +61,10 @@ export async function startServer(settings: Settings, services: Services): Promi
       await Promise.all([sockets.close(), jobRunner.close()]);
       clearInterval(idleTimer);
       clearTimeout(drainTimer);
-      await tracker.waitForRequests();
+      await Promise.race([
+        tracker.waitForRequests(),
+        delay(DRAIN_TIMEOUT_MS, null, { ref: false }),
+      ]);
       // A socket adapter that is closed while it connects never releases its connection.
       await Promise.race([pool.end(), delay(POOL_END_TIMEOUT_MS)]);
     },

@@ -1,6 +1,6 @@
 import type { NativeTouchEvent } from "react-native";
 
-/** A browser counts the clicks itself, with the user's double-click speed. */
+/** A browser counts the clicks itself. A press by keyboard comes without a mouse event. */
 export function isDoubleTap(_first: NativeTouchEvent, second: NativeTouchEvent): boolean {
-  return "detail" in second && second.detail === 2;
+  return second instanceof MouseEvent && second.detail > 1;
 }

@@ -32,8 +32,8 @@ export function FormDialog<Values extends FieldValues, Output>({
   return (
     <Dialog
       title={title}
-      // A stray tap beside the dialog must not discard what was typed.
-      onClose={() => !isDirty && onClose()}
+      onClose={onClose}
+      hasUnsavedInput={isDirty}
       actions={
         <>
           <Button label={t("common.cancel")} variant="neutral" onPress={onClose} />

@@ -38,7 +38,7 @@ export function Button({
       icon={icon && (() => <Icon name={icon} size={20} color={isDisabled ? "quiet" : ink} />)}
       disabled={isDisabled}
       loading={useIsSlow(isBusy)}
-      onPress={useDoubleTapGuard(() => !isBusy && onPress(), label)}
+      onPress={useDoubleTapGuard(() => !isBusy && onPress())}
       maxFontSizeMultiplier={1.5}
       style={{ borderRadius: radii.field, maxWidth: "100%" }}
       contentStyle={{ minHeight: 46 }}

@@ -1,28 +1,44 @@
 import { radii } from "@longlead/shared/theme/tokens";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { type GestureResponderEvent, ScrollView, View } from "react-native";
 import { Dialog as PaperDialog } from "react-native-paper";
 
 import { Overlay } from "@/platform/Overlay";
 import { useColors } from "@/theme/theme";
 
 import { Text } from "./Text";
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 interface DialogProps {
   title: string;
   onClose: () => void;
+  /** Only the `actions` can then close it, so that a stray tap or Back discards nothing. */
+  hasUnsavedInput?: boolean;
   actions: ReactNode;
   children?: ReactNode;
 }
 
 /** Visible for as long as it is mounted. */
-export function Dialog({ title, onClose, actions, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  hasUnsavedInput,
+  actions,
+  children,
+}: DialogProps): ReactElement {
   const colors = useColors();
+  function dismissDialog(): void {
+    if (!hasUnsavedInput) onClose();
+  }
+  const pressBackdrop = useDoubleTapGuard(dismissDialog);
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={dismissDialog}>
       <PaperDialog
         visible
-        onDismiss={onClose}
+        // Android's Back passes no event.
+        onDismiss={(event?: GestureResponderEvent) =>
+          event ? pressBackdrop(event) : dismissDialog()
+        }
         style={{
           alignSelf: "center",
           width: "92%",

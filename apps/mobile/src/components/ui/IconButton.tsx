@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
-import { type PressableProps } from "react-native";
 
 import { useColors } from "@/theme/theme";
 
 import { BUTTON_COLORS, type ButtonVariant } from "./buttonVariants";
 import { Icon, type IconName } from "./Icon";
-import { Touchable } from "./Touchable";
+import { Touchable, type TouchableProps } from "./Touchable";
 
-interface IconButtonProps extends Omit<PressableProps, "disabled" | "style"> {
+interface IconButtonProps extends Omit<TouchableProps, "disabled" | "style"> {
   icon: IconName;
   label: string;
   variant?: ButtonVariant;

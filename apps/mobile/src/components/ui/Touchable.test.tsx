@@ -2,19 +2,24 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { Touchable } from "./Touchable";
 
-const placeCall = jest.fn();
-const hangUp = jest.fn();
+let pressedLabels: string[];
 let timestamp = 0;
 
 beforeEach(() => {
-  jest.clearAllMocks();
+  pressedLabels = [];
+  timestamp += 5000;
   render(
     <>
-      <Touchable aria-label="Call" onPress={placeCall} />
-      <Touchable aria-label="Hang up" onPress={hangUp} />
+      {["Call", "Hang up", "5"].map((label) => (
+        <Touchable
+          key={label}
+          aria-label={label}
+          isRepeatable={label === "5"}
+          onPress={() => pressedLabels.push(label)}
+        />
+      ))}
     </>,
   );
-  tapControl("Call", { delayMs: 5000 });
 });
 
 function tapControl(label: string, { delayMs = 150, pageX = 100 } = {}) {
@@ -25,26 +30,29 @@ function tapControl(label: string, { delayMs = 150, pageX = 100 } = {}) {
   });
 }
 
-test("the second tap of a double tap does not press another control", () => {
-  tapControl("Hang up", { pageX: 108 });
+test.each(["Call", "Hang up", "5"])(
+  "a double tap on Call that ends on %s is one press",
+  (label) => {
+    tapControl("Call");
+    tapControl(label, { pageX: 108 });
 
-  expect(hangUp).not.toHaveBeenCalled();
-});
+    expect(pressedLabels).toEqual(["Call"]);
+  },
+);
 
-test("a later tap at the same point presses the other control", () => {
-  tapControl("Hang up", { delayMs: 600 });
-
-  expect(hangUp).toHaveBeenCalledTimes(1);
-});
-
-test("a quick tap at another point presses the other control", () => {
-  tapControl("Hang up", { pageX: 160 });
-
-  expect(hangUp).toHaveBeenCalledTimes(1);
-});
-
-test("a double tap on one control presses it twice, as the keypad needs", () => {
+test.each([
+  ["later", { delayMs: 600 }],
+  ["elsewhere", { pageX: 160 }],
+])("a second tap that comes %s is a press of its own", (_title, secondTap) => {
   tapControl("Call");
+  tapControl("Hang up", secondTap);
 
-  expect(placeCall).toHaveBeenCalledTimes(2);
+  expect(pressedLabels).toEqual(["Call", "Hang up"]);
+});
+
+test("a double tap on a repeatable control is two presses", () => {
+  tapControl("5");
+  tapControl("5");
+
+  expect(pressedLabels).toEqual(["5", "5"]);
 });

@@ -5,22 +5,26 @@ import { isDoubleTap } from "@/platform/doubleTap";
 
 type PressHandler = (event: GestureResponderEvent) => void;
 
-let lastPress: { controlKey: string; touch: NativeTouchEvent } | undefined;
+let lastPress: { controlId: string; touch: NativeTouchEvent } | undefined;
 
-function acceptPress(controlKey: string, touch: NativeTouchEvent): boolean {
+function acceptPress(controlId: string, touch: NativeTouchEvent, isRepeatable: boolean): boolean {
   const previous = lastPress;
-  lastPress = { controlKey, touch };
-  return !previous || previous.controlKey === controlKey || !isDoubleTap(previous.touch, touch);
+  lastPress = { controlId, touch };
+  if (!previous || !isDoubleTap(previous.touch, touch)) return true;
+  return isRepeatable && previous.controlId === controlId;
 }
 
 /**
- * Drops the second tap of a double tap when the first one put another control under the finger, as
- * Call does with Hang up. A control whose `label` has changed counts as another control.
+ * Drops the second tap of a double tap, also when the first one has put another control under the
+ * finger, as Call does with Hang up.
  */
-export function useDoubleTapGuard(onPress?: PressHandler | null, label = ""): PressHandler {
-  const controlKey = useId() + label;
+export function useDoubleTapGuard(
+  onPress: PressHandler | null | undefined,
+  isRepeatable = false,
+): PressHandler {
+  const controlId = useId();
   return (event) => {
-    if (acceptPress(controlKey, event.nativeEvent)) onPress?.(event);
+    if (acceptPress(controlId, event.nativeEvent, isRepeatable)) onPress?.(event);
     else event.preventDefault();
   };
 }

@@ -29,6 +29,7 @@ export function Keypad({
           {row.map((key) => (
             <Touchable
               key={key}
+              isRepeatable
               aria-label={key === DELETE_KEY ? t("calls.deleteDigit") : key}
               onPress={() => onChange(key === DELETE_KEY ? digits.slice(0, -1) : digits + key)}
               onLongPress={key === DELETE_KEY ? () => onChange("") : undefined}

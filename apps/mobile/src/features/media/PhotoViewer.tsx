@@ -69,12 +69,14 @@ export function PhotoViewer({ uri, onClose }: { uri: string; onClose: () => void
           <View className="absolute right-4 top-4 flex-row gap-2">
             <IconButton
               icon="magnify-minus-outline"
+              isRepeatable
               variant="neutral"
               label={t("media.zoomOut")}
               onPress={() => animateScale(scale.get() / ZOOM_STEP)}
             />
             <IconButton
               icon="magnify-plus-outline"
+              isRepeatable
               variant="neutral"
               label={t("media.zoomIn")}
               onPress={() => animateScale(scale.get() * ZOOM_STEP)}

@@ -2,11 +2,9 @@ import { formatClientName } from "@longlead/shared/format/names";
 import type { OutboxEntry } from "@longlead/shared/outbox/entry";
 import { isEditable } from "@longlead/shared/outbox/outbox";
 import { resolveMessageRoute } from "@longlead/shared/rules/identity";
-import { getBodyLengthError } from "@longlead/shared/rules/messageState";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { TextField } from "@/components/forms/TextField";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
@@ -19,49 +17,18 @@ import { useAction } from "@/services/useAction";
 import { useMembership, useRecords, useWorkspace } from "@/services/workspace/hooks";
 import { askToConfirm } from "@/stores/feedback";
 
-function EntryEditor({
+export function UnsentEntry({
   entry,
-  onClose,
+  onEdit,
 }: {
   entry: OutboxEntry;
-  onClose: () => void;
+  onEdit: () => void;
 }): ReactElement {
-  const { outbox } = useWorkspace();
-  const [body, setBody] = useState(entry.body);
-  const save = useAction(() => outbox.editEntry(entry.id, { body: body.trim() }).then(onClose));
-  useEffect(() => outbox.holdEntry(entry.id), [outbox, entry.id]);
-  const lengthError = getBodyLengthError(body, entry.route.channel);
-  return (
-    <>
-      <TextField
-        label={t("outbox.messageLabel")}
-        multiline
-        autoFocus
-        value={body}
-        onChangeText={setBody}
-        error={lengthError ?? undefined}
-        className="h-28"
-      />
-      <View className="flex-row justify-end gap-2">
-        <Button label={t("common.cancel")} variant="neutral" onPress={onClose} />
-        <Button
-          label={t("common.save")}
-          isDisabled={lengthError !== null || (!body.trim() && !entry.attachment)}
-          isBusy={save.isPending}
-          onPress={save.runAction}
-        />
-      </View>
-    </>
-  );
-}
-
-export function UnsentEntry({ entry }: { entry: OutboxEntry }): ReactElement {
   const { outbox } = useWorkspace();
   const { practice } = useMembership();
   const client = Object.values(useRecords("clients")).find(
     ({ conversationId }) => conversationId === entry.conversationId,
   );
-  const [isEditing, setIsEditing] = useState(false);
   const newRoute =
     entry.state === "route_changed" && client
       ? resolveMessageRoute(practice, client, entry.route.channel)
@@ -105,46 +72,40 @@ export function UnsentEntry({ entry }: { entry: OutboxEntry }): ReactElement {
       {(entry.state === "failed" || entry.state === "refused") && (
         <Notice tone="danger" text={entry.errorMessage ?? t("outbox.unreadable")} />
       )}
-      {isEditing ? (
-        <EntryEditor entry={entry} onClose={() => setIsEditing(false)} />
-      ) : (
-        <>
-          {entry.body !== "" && (
-            <Text selectable numberOfLines={6}>
-              {entry.body}
-            </Text>
-          )}
-          <View className="flex-row flex-wrap justify-end gap-2">
-            {entry.body !== "" && (
-              <IconButton
-                icon="content-copy"
-                label={t("common.copyText")}
-                onPress={() => void copyText(entry.body)}
-              />
-            )}
-            <IconButton
-              icon="pencil-outline"
-              label={t("common.edit")}
-              isDisabled={!isEditable(entry)}
-              onPress={() => setIsEditing(true)}
-            />
-            <IconButton
-              icon="trash-can-outline"
-              variant="dangerTinted"
-              label={t("common.discard")}
-              isDisabled={!isEditable(entry)}
-              onPress={discard.runAction}
-            />
-            {entry.state !== "queued" && (
-              <Button
-                label={t(`outbox.resend.${entry.state}`)}
-                isBusy={resend.isPending}
-                onPress={resend.runAction}
-              />
-            )}
-          </View>
-        </>
+      {entry.body !== "" && (
+        <Text selectable numberOfLines={6}>
+          {entry.body}
+        </Text>
       )}
+      <View className="flex-row flex-wrap justify-end gap-2">
+        {entry.body !== "" && (
+          <IconButton
+            icon="content-copy"
+            label={t("common.copyText")}
+            onPress={() => void copyText(entry.body)}
+          />
+        )}
+        <IconButton
+          icon="pencil-outline"
+          label={t("common.edit")}
+          isDisabled={!isEditable(entry)}
+          onPress={onEdit}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          variant="dangerTinted"
+          label={t("common.discard")}
+          isDisabled={!isEditable(entry)}
+          onPress={discard.runAction}
+        />
+        {entry.state !== "queued" && (
+          <Button
+            label={t(`outbox.resend.${entry.state}`)}
+            isBusy={resend.isPending}
+            onPress={resend.runAction}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -183,6 +183,7 @@ export const messageStrings = {
     openList: "{{status}}. Show unsent messages",
     title: "Unsent messages",
     empty: "Everything has been sent.",
+    editTitle: "Edit unsent message",
     messageLabel: "Message text",
     review: "Not sent. Review",
     discardTitle: "Discard this message?",

@@ -74,6 +74,7 @@ export function DayCalendar({
       <View className="flex-row items-center justify-between">
         <IconButton
           icon="chevron-left"
+          isRepeatable
           variant="plain"
           label={t("schedule.previousMonth")}
           isDisabled={monthStart <= today}
@@ -84,6 +85,7 @@ export function DayCalendar({
         </Text>
         <IconButton
           icon="chevron-right"
+          isRepeatable
           variant="plain"
           label={t("schedule.nextMonth")}
           onPress={() => setVisibleMonth(addMonths(visibleMonth, 1))}
