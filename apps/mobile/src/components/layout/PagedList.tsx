@@ -1,10 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import type { PagedQuery } from "@/services/workspace/usePagedRecords";
 
 import { LoadStatus } from "./LoadStatus";
+import { useListCell } from "./useListCell";
 
 interface PagedListProps<Item> {
   items: Item[];
@@ -19,6 +20,8 @@ export function PagedList<Item extends { id: string }>({
   renderRow,
   emptyState,
 }: PagedListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const ListCell = useListCell(listRef);
   // A paused query means offline, where the cached records are all there is to show.
   const status = query.isFetching || query.isError ? <LoadStatus query={query} /> : null;
   if (items.length === 0) {
@@ -30,6 +33,8 @@ export function PagedList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      ref={listRef}
+      CellRendererComponent={ListCell}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

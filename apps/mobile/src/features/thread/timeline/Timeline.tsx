@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { LoadStatus } from "@/components/layout/LoadStatus";
+import { useListCell } from "@/components/layout/useListCell";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { t } from "@/i18n";
 import { useWorkspace } from "@/services/workspace/hooks";
@@ -40,6 +41,7 @@ export function Timeline({
   const paging = useThreadPaging(conversation.id);
   const items = useTimeline(conversation, thread, isMessagesOnly);
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const ListCell = useListCell(listRef);
   const hasOlderPage = Boolean(thread.paging?.nextCursor);
   useMarkRead(conversation);
 
@@ -74,6 +76,7 @@ export function Timeline({
     <View className="flex-1">
       <FlashList
         ref={listRef}
+        CellRendererComponent={ListCell}
         role="log"
         aria-label={t("thread.title")}
         aria-live="off"
