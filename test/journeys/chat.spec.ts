@@ -12,7 +12,7 @@ import {
   SUPPORT_STAFF,
 } from "../support/actors";
 import { getPhone } from "../support/phones";
-import { test } from "./support/fixtures";
+import { OWN_CONTEXT, test } from "./support/fixtures";
 import { countLiveTracks } from "./support/probes";
 import {
   attachPhoto,
@@ -446,7 +446,7 @@ test.describe("voice and clips", () => {
     scenario: { vet, client },
     openConsole,
   }) => {
-    const page = await openConsole(vet, getThreadPath(client));
+    const page = await openConsole(vet, getThreadPath(client), OWN_CONTEXT);
     await pressButton(page, "Record voice message");
     await waitForRecordedSeconds(page, 1);
     await page.clock.setSystemTime(Date.now() + 2 * MINUTE_MS);

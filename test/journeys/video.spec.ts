@@ -6,7 +6,7 @@ import { expect, type Page } from "@playwright/test";
 
 import { createStaff, linkCompanion, SUPPORT_STAFF } from "../support/actors";
 import { VIEWPORTS } from "../support/browser";
-import { test as base } from "./support/fixtures";
+import { OWN_CONTEXT, test as base } from "./support/fixtures";
 import {
   countLiveTracks,
   expectMovingPicture,
@@ -217,7 +217,7 @@ test.describe("the preview", () => {
       id: session.id,
       body: { scheduledAt: tomorrow.toISOString() },
     });
-    const page = await openConsole(vet, path);
+    const page = await openConsole(vet, path, OWN_CONTEXT);
     await expectText(page, "The room opens 10 minutes before");
     await stack.advanceClock(DAY_MS);
     for (const participant of [page, companion]) await participant.clock.setSystemTime(tomorrow);

@@ -44,14 +44,16 @@ export interface Stack extends Pick<StandIns, "mailbox" | "network" | "telephony
 interface StackOptions {
   environment?: Record<string, string>;
   hasServer?: boolean;
+  port?: number;
 }
 
 export async function startStack({
   environment: overrides = {},
   hasServer = true,
+  port,
 }: StackOptions = {}): Promise<Stack> {
   const databaseName = `longlead_test_${randomUUID().replaceAll("-", "")}`;
-  const port = await findFreePort();
+  port ??= await findFreePort();
   const url = `http://${LOOPBACK}:${port}`;
   let clockOffsetMs = 0;
   const clock = { getDate: () => new Date(Date.now() + clockOffsetMs) };

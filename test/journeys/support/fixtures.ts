@@ -1,3 +1,4 @@
+import { findFreePort, LOOPBACK } from "@longlead/dev/support/httpServer";
 import type { Client } from "@longlead/shared/schemas/clients";
 import {
   type BrowserContext,
@@ -23,10 +24,16 @@ import {
 } from "../../support/browser";
 import { type Stack, startStack } from "../../support/stack";
 import { installProbes } from "./probes";
+import { collectProblems } from "./problems";
+import { openCleanTab } from "./profile";
 
-/** Chromium itself logs these for every refused or failed request, which many journeys provoke. */
-const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
-const EXTERNAL_URL = /^(https?|wss?):\/\/(?!127\.0\.0\.1[:/])/;
+interface WorkerFixtures {
+  /**
+   * Only a persistent profile caches compiled scripts, which halves the console's start-up time.
+   * The cache is keyed by URL, so each of the worker's servers listens on the same port.
+   */
+  worker: { port: number; profile: BrowserContext; problems: string[] };
+}
 
 interface Fixtures {
   stack: Stack;
@@ -35,6 +42,7 @@ interface Fixtures {
   initScript: string;
   /** Console errors and external requests. A journey fails unless it removes those it expects. */
   browserProblems: string[];
+  /** Each page has storage of its own. The first one without `options` uses the worker's profile. */
   openPage: (
     path: string,
     options?: BrowserContextOptions,
@@ -44,28 +52,44 @@ interface Fixtures {
   openCompanion: (client: Client, options?: BrowserContextOptions) => Promise<Page>;
 }
 
-function collectProblems(context: BrowserContext, problems: string[]): void {
-  context.on(
-    "console",
-    (message) =>
-      message.type() === "error" &&
-      !NETWORK_LOG.test(message.text()) &&
-      problems.push(message.text()),
-  );
-  context.on("weberror", (webError) =>
-    problems.push(webError.error().stack ?? webError.error().message),
-  );
-  context.on(
-    "request",
-    (request) =>
-      EXTERNAL_URL.test(request.url()) && problems.push(`External request: ${request.url()}`),
-  );
+/** The `options` for a page that uses `page.clock`, which stays installed in its context. */
+export const OWN_CONTEXT: BrowserContextOptions = {};
+
+function getContextOptions(port: number): BrowserContextOptions {
+  return {
+    baseURL: `http://${LOOPBACK}:${port}`,
+    permissions: ALL_PERMISSIONS,
+    serviceWorkers: "block",
+  };
 }
 
-export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  async stack({}, use) {
-    const stack = await startStack();
+async function instrumentContext(context: BrowserContext, problems: string[]): Promise<void> {
+  collectProblems(context, problems);
+  await context.addInitScript(installProbes);
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  worker: [
+    async ({ playwright, launchOptions }, use, { project }) => {
+      const port = await findFreePort();
+      const { viewport, hasTouch, timezoneId } = project.use;
+      const profile = await playwright.chromium.launchPersistentContext("", {
+        ...launchOptions,
+        ...getContextOptions(port),
+        viewport,
+        hasTouch,
+        timezoneId,
+      });
+      const problems: string[] = [];
+      await instrumentContext(profile, problems);
+      await use({ port, profile, problems });
+      await profile.close();
+    },
+    { scope: "worker" },
+  ],
+
+  async stack({ worker: { port } }, use) {
+    const stack = await startStack({ port });
     await use(stack);
     await stack.close();
     expect(stack.logLines.filter((line) => line.includes("unexpected error"))).toEqual([]);
@@ -75,38 +99,48 @@ export const test = base.extend<Fixtures>({
 
   scenario: async ({ stack }, use) => use(await createScenario(stack)),
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  async browserProblems({}, use) {
-    const problems: string[] = [];
+  async browserProblems({ worker: { problems } }, use) {
     await use(problems);
-    expect(problems).toEqual([]);
+    expect(problems.splice(0)).toEqual([]);
   },
 
-  async openPage({ browser, stack, browserProblems, initScript }, use) {
-    const contexts: BrowserContext[] = [];
+  async openPage(
+    { worker: { port, profile }, stack, browserProblems, initScript, viewport, colorScheme },
+    use,
+  ) {
+    const ownContexts: BrowserContext[] = [];
+    let isProfileInUse = false;
+
+    async function createPage(options?: BrowserContextOptions): Promise<Page> {
+      if (!options && !isProfileInUse) {
+        isProfileInUse = true;
+        return openCleanTab(profile, stack.url, { viewport, colorScheme });
+      }
+      const context = await profile
+        .browser()!
+        .newContext({ ...getContextOptions(port), ...options });
+      ownContexts.push(context);
+      await instrumentContext(context, browserProblems);
+      return context.newPage();
+    }
+
     await use(async (path, options, storage) => {
-      const context = await browser.newContext({
-        baseURL: stack.url,
-        permissions: ALL_PERMISSIONS,
-        serviceWorkers: "block",
-        ...options,
-      });
-      contexts.push(context);
-      collectProblems(context, browserProblems);
-      await context.addInitScript(installProbes);
-      await context.addInitScript(initScript);
-      const page = await context.newPage();
+      const page = await createPage(options);
+      await page.addInitScript(initScript);
       await loadWithStorage(page, path, storage);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    // The profile's first tab is blank, and keeps its window open.
+    await Promise.all(
+      [...ownContexts, ...profile.pages().slice(1)].map((target) => target.close()),
+    );
   },
 
   openConsole: ({ openPage }, use) =>
     use((staff, path = "/inbox", options) => openPage(path, options, buildConsoleStorage(staff))),
 
   openCompanion: ({ stack, openPage }, use) =>
-    use(async (client, options) => {
+    use(async (client, options = OWN_CONTEXT) => {
       const { credentials } = await linkCompanion(stack, client);
       const link = {
         ...credentials,
