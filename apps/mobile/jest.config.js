@@ -11,9 +11,8 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 120_000,
-  // One for each platform. On two cores the default is one.
-  maxWorkers: 2,
+  // With an empty cache, the first render also transforms every screen's modules.
+  testTimeout: 300_000,
   // React Query's five-minute garbage collection timers would keep the process alive.
   forceExit: true,
   projects: ["ios", "android"].map((platform) => ({

@@ -14,7 +14,7 @@ import { getDeviceId } from "@/stores/deviceState";
 
 import { AppProviders } from "./AppProviders";
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 90_000 });
 
 let server: Awaited<ReturnType<typeof startSampleServer>>;
 
