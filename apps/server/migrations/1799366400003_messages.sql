@@ -91,7 +91,6 @@ CREATE INDEX ON messages (provider_id) WHERE provider_id IS NOT NULL;
 CREATE INDEX ON messages (media_id) WHERE media_id IS NOT NULL;
 CREATE INDEX ON messages (conversation_id, created_at) WHERE status IN ('queued', 'failed');
 CREATE INDEX ON messages (created_at) WHERE channel = 'app' AND status = 'sent' AND nudge IS NULL;
-CREATE INDEX ON messages (created_at) WHERE encrypted_body IS NOT NULL;
 -- A new message takes its revision from the conversation that the same statement updates.
 CREATE TRIGGER stamp_revision BEFORE UPDATE ON messages
   FOR EACH ROW EXECUTE FUNCTION stamp_revision();
