@@ -13,14 +13,16 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: "list",
   use: {
-    // One machine encodes every participant's video, for several journeys at once.
+    // One machine encodes every participant's video.
     launchOptions: getLaunchOptions({ cameraFrameRate: 5 }),
     actionTimeout: 20_000,
     timezoneId: "America/New_York",
     screenshot: "only-on-failure",
   },
   projects: [
-    { name: "tablet", use: { viewport: VIEWPORTS.tablet } },
+    // Several live calls at once starve each other on two cores.
+    { name: "video", use: { viewport: VIEWPORTS.tablet }, testMatch: "video.spec.ts", workers: 1 },
+    { name: "tablet", use: { viewport: VIEWPORTS.tablet }, testIgnore: "video.spec.ts" },
     {
       name: "phone",
       use: { viewport: VIEWPORTS.phone, hasTouch: true },

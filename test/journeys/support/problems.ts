@@ -1,7 +1,7 @@
 import type { BrowserContext } from "@playwright/test";
 
-/** Chromium itself logs these for every refused or failed request, which many journeys provoke. */
-const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+/** Chromium itself logs these for a failed request or a closed socket, which journeys provoke. */
+const NETWORK_LOG = /^(Failed to load resource|WebSocket (connection to|is already in CLOSING))/;
 const EXTERNAL_URL = /^(https?|wss?):\/\/(?!127\.0\.0\.1[:/])/;
 
 /** Appends the context's console errors, uncaught errors and external requests to `problems`. */
