@@ -235,8 +235,10 @@ test("a crash keeps the draft, offers a way back, and reports only the user id",
   await page.evaluate((secret) => {
     const { toLocaleString } = Number.prototype;
     addEventListener("repair", () => (Number.prototype.toLocaleString = toLocaleString));
-    Number.prototype.toLocaleString = () => {
-      throw new TypeError(secret);
+    // Only the counter's next value throws, so that no earlier render crashes.
+    Number.prototype.toLocaleString = function (this: number) {
+      if (Number(this) === "Biopsy answer!".length) throw new TypeError(secret);
+      return toLocaleString.call(this);
     };
   }, `Crash for Dana Whitlock ${client.mobileE164}`);
   await getField(page, "Message").press("!");
