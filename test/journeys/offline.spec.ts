@@ -233,7 +233,13 @@ test("catch-up after a long gap brings messages, sessions and calls", async ({
   phone.callPractice(practice);
   await phone.leaveVoicemail();
   link.setMode("open");
-  for (const text of ["Text 120", "Video consult for Biscuit", "Missed call", "Delivered"])
+  // FlashList does not follow a page of items that arrives during its initial scroll.
+  await getTimeline(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(getText(getTimeline(page), "Missed call")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  for (const text of ["Text 120", "Video consult for Biscuit", "Delivered"])
     await expectText(getTimeline(page), text);
 });
 
