@@ -233,14 +233,27 @@ test("catch-up after a long gap brings messages, sessions and calls", async ({
   phone.callPractice(practice);
   await phone.leaveVoicemail();
   link.setMode("open");
-  // FlashList does not follow a page of items that arrives during its initial scroll.
-  await getTimeline(page).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 20_000);
-    await expect(getText(getTimeline(page), "Missed call")).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await expect(getText(getTimeline(page), "Missed call")).toBeInViewport({ ratio: 1 });
   for (const text of ["Text 120", "Video consult for Biscuit", "Delivered"])
     await expectText(getTimeline(page), text);
+});
+
+test("an open thread follows a catch-up of long messages to its end", async ({
+  stack,
+  scenario: { practice, vet, client },
+  link,
+  openConsole,
+}) => {
+  const phone = getPhone(stack, client);
+  for (let index = 1; index <= 20; index += 1) await phone.sendText(practice, `Text ${index}.`);
+  const page = await openConsole(vet, getThreadPath(client), { baseURL: link.url });
+  await expect(getText(getTimeline(page), "Text 20.")).toBeInViewport();
+  link.setMode("cut");
+  await expectText(page, "Offline.");
+  for (let index = 1; index <= 10; index += 1) await phone.sendText(practice, "Line\n".repeat(8));
+  await phone.sendText(practice, "That is all.");
+  link.setMode("open");
+  await expect(getText(getTimeline(page), "That is all.")).toBeInViewport({ ratio: 1 });
 });
 
 test("an event that is lost while the socket stays up is caught up", async ({

@@ -1,25 +1,25 @@
 import type { Conversation } from "@longlead/shared/schemas/conversations";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useRef } from "react";
 import { View } from "react-native";
 
 import { LoadStatus } from "@/components/layout/LoadStatus";
 import { useListCell } from "@/components/layout/useListCell";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { t } from "@/i18n";
-import { useWorkspace } from "@/services/workspace/hooks";
 
 import { useCachedThread, useMarkRead, useThreadPaging } from "../queries";
 import type { TimelineItem } from "./buildTimeline";
 import { OlderPageStatus } from "./OlderPageStatus";
 import { TimelineFooter } from "./TimelineFooter";
 import { renderTimelineItem } from "./TimelineRow";
+import { END_THRESHOLD, useFollowEnd } from "./useFollowEnd";
 import { useTimeline } from "./useTimeline";
 
-// New items scroll into view only while the reader is already near the end.
+// The auto-scroll keeps the end in view when a row grows or the keyboard opens.
 const SCROLL_BEHAVIOR = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
+  autoscrollToBottomThreshold: END_THRESHOLD,
   animateAutoScrollToBottom: false,
 };
 
@@ -36,25 +36,14 @@ export function Timeline({
   conversation: Conversation;
   isMessagesOnly?: boolean;
 }): ReactElement {
-  const { outbox } = useWorkspace();
   const thread = useCachedThread(conversation.id);
   const paging = useThreadPaging(conversation.id);
   const items = useTimeline(conversation, thread, isMessagesOnly);
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const ListCell = useListCell(listRef);
+  const { onLoad, onScroll } = useFollowEnd(listRef, conversation.id, items.length);
   const hasOlderPage = Boolean(thread.paging?.nextCursor);
   useMarkRead(conversation);
-
-  useEffect(
-    () =>
-      outbox.store.subscribe(({ entries }, previous) => {
-        const isOwnNewEntry =
-          entries.length > previous.entries.length &&
-          entries.at(-1)?.conversationId === conversation.id;
-        if (isOwnNewEntry) listRef.current?.scrollToEnd({ animated: false });
-      }),
-    [outbox, conversation.id],
-  );
 
   function loadOlderPage(): void {
     if (hasOlderPage) void paging.refetch({ cancelRefetch: false });
@@ -87,6 +76,8 @@ export function Timeline({
         renderItem={renderTimelineItem}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
         drawDistance={DRAW_DISTANCE}
+        onLoad={onLoad}
+        onScroll={onScroll}
         onStartReachedThreshold={1}
         onStartReached={loadOlderPage}
         keyboardShouldPersistTaps="handled"
