@@ -30,7 +30,7 @@ async function focusWithTab(target: Locator): Promise<void> {
   throw new Error(`Tab does not reach ${target}`);
 }
 
-const isKeyboardOnly = () => test.info().project.name === "keyboard";
+const isKeyboardOnly = () => test.info().tags.includes("@keyboard");
 
 export async function activateControl(target: Locator): Promise<void> {
   if (!isKeyboardOnly()) return target.click();
