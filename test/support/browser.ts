@@ -58,6 +58,8 @@ export function getLaunchOptions({ cameraFrameRate = 20 } = {}): LaunchOptions {
     args: [
       `--use-fake-device-for-media-stream=device-count=2,fps=${cameraFrameRate}`,
       "--allow-loopback-in-peer-connection",
+      // This affects the browser's own tab strip, not the page.
+      "--animation-duration-scale=0",
       `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   };
