@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { type StandIns, startStandIns } from "@longlead/dev/standIns/standIns";
-import { dropDatabase, ensureDatabase } from "@longlead/dev/support/databases";
 import { findFreePort, LOOPBACK } from "@longlead/dev/support/httpServer";
 import type { Context } from "@longlead/server/context";
 import { createDatabase, createPool } from "@longlead/server/database/database";
@@ -14,6 +13,7 @@ import { type RunningServer, startServer } from "@longlead/server/server";
 import { parseSettings } from "@longlead/server/settings";
 import sql from "sql-template-tag";
 
+import { createTestDatabase } from "./database";
 import { waitUntil } from "./wait";
 
 // The server forks its transcoder from TypeScript source, and the child inherits this loader.
@@ -42,23 +42,26 @@ export interface Stack extends Pick<StandIns, "mailbox" | "network" | "telephony
 }
 
 interface StackOptions {
+  /** A database that outlives the stack. Without it, the stack creates and drops its own. */
+  databaseUrl?: string;
   environment?: Record<string, string>;
   hasServer?: boolean;
   port?: number;
 }
 
 export async function startStack({
+  databaseUrl,
   environment: overrides = {},
   hasServer = true,
   port,
 }: StackOptions = {}): Promise<Stack> {
-  const databaseName = `longlead_test_${randomUUID().replaceAll("-", "")}`;
   port ??= await findFreePort();
   const url = `http://${LOOPBACK}:${port}`;
   let clockOffsetMs = 0;
   const clock = { getDate: () => new Date(Date.now() + clockOffsetMs) };
 
-  const databaseUrl = await ensureDatabase(databaseName);
+  const ownDatabase = databaseUrl ? undefined : await createTestDatabase();
+  databaseUrl ??= ownDatabase!.url;
   const standIns = await startStandIns({ publicUrl: overrides.PUBLIC_URL ?? url, clock });
   const environment = {
     ...standIns.environment,
@@ -133,7 +136,7 @@ export async function startStack({
     async close() {
       await stack.stopServer();
       await Promise.all([standIns.close(), pool.end()]);
-      await dropDatabase(databaseName);
+      await ownDatabase?.drop();
     },
   };
   if (hasServer) await stack.startServer();

@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 import { promisify } from "node:util";
 
-import { dropDatabase, ensureDatabase } from "@longlead/dev/support/databases";
 import { startServer } from "@longlead/server/server";
 import { authApi } from "@longlead/shared/api/auth";
 import { createApiClient } from "@longlead/shared/api/client";
@@ -15,6 +14,7 @@ import sql from "sql-template-tag";
 import { expect, onTestFinished, test } from "vitest";
 
 import { createPhoneNumber, createScenario } from "../support/actors";
+import { createTestDatabase } from "../support/database";
 import { getPhone } from "../support/phones";
 import { SERVER_BUNDLE, startServerProcess } from "../support/serverProcess";
 import { closeSockets, connectSocket } from "../support/sockets";
@@ -26,9 +26,9 @@ const runProgram = promisify(execFile);
 const stack = await startSuiteStack();
 
 async function createEmptyDatabase(): Promise<string> {
-  const name = `longlead_test_${randomUUID().replaceAll("-", "")}`;
-  onTestFinished(() => dropDatabase(name));
-  return ensureDatabase(name);
+  const database = await createTestDatabase();
+  onTestFinished(database.drop);
+  return database.url;
 }
 
 async function startServerOn(databaseUrl: string) {

@@ -22,6 +22,7 @@ import {
   loadWithStorage,
   type StorageEntries,
 } from "../../support/browser";
+import { createTestDatabase, deleteAllRows } from "../../support/database";
 import { type Stack, startStack } from "../../support/stack";
 import { installProbes } from "./probes";
 import { collectProblems } from "./problems";
@@ -31,8 +32,9 @@ interface WorkerFixtures {
   /**
    * Only a persistent profile caches compiled scripts, which halves the console's start-up time.
    * The cache is keyed by URL, so each of the worker's servers listens on the same port.
+   * The database is migrated once, and emptied after each journey.
    */
-  worker: { port: number; profile: BrowserContext; problems: string[] };
+  worker: { port: number; databaseUrl: string; profile: BrowserContext; problems: string[] };
 }
 
 interface Fixtures {
@@ -72,6 +74,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   worker: [
     async ({ playwright, launchOptions }, use, { project }) => {
       const port = await findFreePort();
+      const database = await createTestDatabase();
       const { viewport, hasTouch, timezoneId } = project.use;
       const profile = await playwright.chromium.launchPersistentContext("", {
         ...launchOptions,
@@ -82,15 +85,17 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       });
       const problems: string[] = [];
       await instrumentContext(profile, problems);
-      await use({ port, profile, problems });
-      await profile.close();
+      await use({ port, databaseUrl: database.url, profile, problems });
+      await Promise.all([profile.close(), database.drop()]);
     },
     { scope: "worker" },
   ],
 
-  async stack({ worker: { port } }, use) {
-    const stack = await startStack({ port });
+  async stack({ worker: { port, databaseUrl } }, use) {
+    const stack = await startStack({ port, databaseUrl });
     await use(stack);
+    await stack.stopServer();
+    await deleteAllRows(stack.context.db);
     await stack.close();
     expect(stack.logLines.filter((line) => line.includes("unexpected error"))).toEqual([]);
   },
