@@ -1,5 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
+const CONNECT_TIMEOUT_MS = 60_000;
+
 declare global {
   interface Window {
     probes: {
@@ -62,8 +64,10 @@ export function isScreenKeptAwake(page: Page): Promise<boolean> {
 
 /** Frame counters also rise for a disabled track, so this looks at the pixels. */
 export async function expectMovingPicture(page: Page, personName: string): Promise<void> {
+  const tile = page.getByLabel(`Video of ${personName}`);
+  await expect(tile).toBeAttached({ timeout: CONNECT_TIMEOUT_MS });
   const sumPixels = () =>
-    page.getByLabel(`Video of ${personName}`).evaluate((video: HTMLVideoElement) => {
+    tile.evaluate((video: HTMLVideoElement) => {
       const context = new OffscreenCanvas(160, 90).getContext("2d")!;
       context.drawImage(video, 0, 0, 160, 90);
       return context
@@ -74,7 +78,7 @@ export async function expectMovingPicture(page: Page, personName: string): Promi
   await expect
     .poll(async () => [...seenSums.add(await sumPixels())].filter((sum) => sum > 100_000).length, {
       intervals: [200],
-      timeout: 60_000,
+      timeout: CONNECT_TIMEOUT_MS,
     })
     .toBeGreaterThanOrEqual(2);
 }
@@ -102,7 +106,7 @@ export async function expectPictureAndSound(page: Page, ...personNames: string[]
     .poll(
       async () =>
         (await readAudioEnergies(page)).map((energy, index) => energy > initialEnergies[index]!),
-      { timeout: 60_000 },
+      { timeout: CONNECT_TIMEOUT_MS },
     )
     .toEqual(personNames.map(() => true));
 }
