@@ -2,16 +2,19 @@ import { writeFileSync } from "node:fs";
 
 import { drawPetPhoto, readSample } from "@longlead/dev/samples/media";
 import { MINUTE_MS } from "@longlead/shared/durations";
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import {
   createPhoneNumber,
   createScenario,
   createStaff,
   linkCompanion,
+  type Scenario,
   SUPPORT_STAFF,
+  type TestStaff,
 } from "../support/actors";
 import { getPhone } from "../support/phones";
+import type { Stack } from "../support/stack";
 import { OWN_CONTEXT, test } from "./support/fixtures";
 import { countLiveTracks } from "./support/probes";
 import {
@@ -30,7 +33,29 @@ import {
   recordVoice,
   sendMessage,
   waitForRecordedSeconds,
+  waitUntilStored,
 } from "./support/steps";
+
+/** Opens a thread that is several screens long, at its end. */
+async function openLongThread(
+  stack: Stack,
+  { practice, vet, client }: Scenario,
+  openConsole: (staff: TestStaff, path: string) => Promise<Page>,
+): Promise<Page> {
+  const phone = getPhone(stack, client);
+  for (let index = 1; index <= 28; index += 1) await phone.sendText(practice, `Text ${index}.`);
+  const page = await openConsole(vet, getThreadPath(client));
+  await expect(getText(getTimeline(page), "Text 28.")).toBeInViewport();
+  return page;
+}
+
+async function scrollBackTo(page: Page, text: string | RegExp): Promise<void> {
+  await getTimeline(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -20_000);
+    await expect(getText(getTimeline(page), text)).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+}
 
 test.describe("the timeline", () => {
   test("loads older pages without moving what is on screen @phone", async ({
@@ -50,15 +75,8 @@ test.describe("the timeline", () => {
           times: 1,
         }),
     );
-    await getTimeline(page).hover();
+    await scrollBackTo(page, "Note 81.");
     const anchor = getText(getTimeline(page), "Note 82.");
-    await expect(async () => {
-      await page.mouse.wheel(0, -20_000);
-      await expect(getText(getTimeline(page), "Note 81.")).toBeInViewport({
-        ratio: 1,
-        timeout: 500,
-      });
-    }).toPass();
     const { y } = (await anchor.boundingBox())!;
     await (
       await heldRequest
@@ -69,21 +87,25 @@ test.describe("the timeline", () => {
 
   test("does not scroll away from someone who is reading back", async ({
     stack,
-    scenario: { practice, vet, client },
+    scenario,
     openConsole,
   }) => {
-    const phone = getPhone(stack, client);
-    for (let index = 1; index <= 28; index += 1) await phone.sendText(practice, `Text ${index}.`);
-    const page = await openConsole(vet, getThreadPath(client));
-    await expect(getText(getTimeline(page), "Text 28.")).toBeInViewport();
-    await getTimeline(page).hover();
-    await expect(async () => {
-      await page.mouse.wheel(0, -20_000);
-      await expect(getText(getTimeline(page), /^New$/)).toBeInViewport({ timeout: 500 });
-    }).toPass();
-    await phone.sendText(practice, "One more thing");
+    const page = await openLongThread(stack, scenario, openConsole);
+    await scrollBackTo(page, /^New$/);
+    await getPhone(stack, scenario.client).sendText(scenario.practice, "One more thing");
     await expect(getButton(page, /^Dana Whitlock.*One more thing/)).toBeVisible();
     await expect(getText(getTimeline(page), "Text 1.")).toBeInViewport();
+  });
+
+  test("returns to the end when the reader sends a message", async ({
+    stack,
+    scenario,
+    openConsole,
+  }) => {
+    const page = await openLongThread(stack, scenario, openConsole);
+    await scrollBackTo(page, /^New$/);
+    await sendMessage(page, "We will call you.");
+    await expect(getText(getTimeline(page), "We will call you.")).toBeInViewport({ ratio: 1 });
   });
 
   test("follows new messages while the reader is at the end", async ({
@@ -98,6 +120,21 @@ test.describe("the timeline", () => {
         : sendMessage(page, `Line ${index}.`));
       await expect(getText(getTimeline(page), `Line ${index}.`)).toBeInViewport({ ratio: 1 });
     }
+  });
+
+  test("shows what arrived while another screen covered it", async ({
+    stack,
+    scenario,
+    openConsole,
+  }) => {
+    const page = await openLongThread(stack, scenario, openConsole);
+    await page.getByRole("link", { name: "Dana Whitlock" }).click();
+    await expectText(page, "Confirm relationship");
+    for (const body of [...Array(5).fill("Line\n".repeat(8)), "That is all."])
+      await getPhone(stack, scenario.client).sendText(scenario.practice, body);
+    await waitUntilStored(page, "That is all.");
+    await page.goBack();
+    await expect(getText(getTimeline(page), "That is all.")).toBeInViewport({ ratio: 1 });
   });
 
   test("makes links tappable and leaves markup as text", async ({

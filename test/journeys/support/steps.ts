@@ -147,8 +147,12 @@ export async function joinAsClient(companion: Page): Promise<void> {
   await pressButton(companion, "Join consult");
 }
 
+export async function waitUntilStored(page: Page, text: string): Promise<void> {
+  await page.waitForFunction((expected) => JSON.stringify(localStorage).includes(expected), text);
+}
+
 /** Waits until the app shell, and `text` among the records, are stored for an offline start. */
 export async function waitUntilCached(page: Page, text: string): Promise<void> {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.waitForFunction((expected) => JSON.stringify(localStorage).includes(expected), text);
+  await waitUntilStored(page, text);
 }

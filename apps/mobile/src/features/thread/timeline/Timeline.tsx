@@ -41,7 +41,7 @@ export function Timeline({
   const items = useTimeline(conversation, thread, isMessagesOnly);
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const ListCell = useListCell(listRef);
-  const { onLoad, onScroll } = useFollowEnd(listRef, conversation.id, items.length);
+  const { onLoad, onScroll } = useFollowEnd(listRef, conversation.id, items);
   const hasOlderPage = Boolean(thread.paging?.nextCursor);
   useMarkRead(conversation);
 
