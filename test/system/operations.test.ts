@@ -163,3 +163,8 @@ test("expired codes, attempts and tokens are deleted", async () => {
     UNION ALL SELECT FROM sign_in_attempts UNION ALL SELECT FROM member_tokens`);
   expect(remainingCount).toBe(0);
 });
+
+test("an idle connection stays open for longer than a proxy's two minutes", async () => {
+  const response = await fetch(`${stack.url}/api/health`);
+  expect(response.headers.get("Keep-Alive")).toBe("timeout=130");
+});

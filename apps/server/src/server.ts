@@ -15,6 +15,8 @@ import { createRateLimiter } from "./security/rateLimiter";
 import { createSecrets } from "./security/secrets";
 import type { Settings } from "./settings";
 
+/** Longer than proxies keep an idle connection. A request on one that the server is closing fails. */
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 const DRAIN_TIMEOUT_MS = 10_000;
 const POOL_END_TIMEOUT_MS = 1000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
@@ -41,7 +43,10 @@ export async function startServer(settings: Settings, services: Services): Promi
     availability: { since: services.clock.getDate() },
   };
   const tracker = createRequestTracker();
-  const httpServer = createServer(createHttpApp(context, tracker));
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createHttpApp(context, tracker),
+  );
   sockets.attachServer(httpServer, context, tracker);
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
   const jobRunner = startJobRunner(context, jobHandlers);
