@@ -16,9 +16,6 @@ import sql from "sql-template-tag";
 import { createTestDatabase } from "./database";
 import { waitUntil } from "./wait";
 
-// The server forks its transcoder from TypeScript source, and the child inherits this loader.
-process.execArgv = ["--import", "tsx"];
-
 const SERVER_CONNECTIONS = sql`
   pg_stat_activity WHERE datname = current_database() AND application_name <> 'harness'`;
 
@@ -55,6 +52,8 @@ export async function startStack({
   hasServer = true,
   port,
 }: StackOptions = {}): Promise<Stack> {
+  // The server forks its transcoder from TypeScript source, and the child inherits this loader.
+  process.execArgv = ["--import", "tsx"];
   port ??= await findFreePort();
   const url = `http://${LOOPBACK}:${port}`;
   let clockOffsetMs = 0;
