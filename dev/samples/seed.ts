@@ -14,7 +14,9 @@ import {
   setProviderAccount,
 } from "@longlead/server/practices/setup";
 import type { Member } from "@longlead/shared/schemas/practices";
-import { format, subDays, subMonths } from "date-fns";
+import { format } from "date-fns/format";
+import { subDays } from "date-fns/subDays";
+import { subMonths } from "date-fns/subMonths";
 
 import { toNetworkProfile } from "../standIns/network/accounts";
 import type { StandIns } from "../standIns/standIns";

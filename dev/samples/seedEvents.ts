@@ -15,7 +15,8 @@ import { MAX_VOICE_SECONDS } from "@longlead/shared/limits";
 import { resolveCallIdentity, resolveTextIdentity } from "@longlead/shared/rules/identity";
 import type { Client } from "@longlead/shared/schemas/clients";
 import type { Member } from "@longlead/shared/schemas/practices";
-import { addMinutes, roundToNearestMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 
 import { drawPetPhoto, readSample } from "./media";
 import type { SampleEvent } from "./stories";

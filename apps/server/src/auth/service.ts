@@ -1,6 +1,6 @@
 import { createError, createFieldError } from "@longlead/shared/api/errors";
 import type { Account, SignInFinish, SignInResult } from "@longlead/shared/schemas/auth";
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 
 import type { Context, MemberCaller } from "../context";
 import { getMember } from "../practices/memberQueries";

@@ -1,5 +1,6 @@
 import { parsePhoneInput } from "@longlead/shared/format/phone";
-import { addDays, subDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { subDays } from "date-fns/subDays";
 
 import type { Context } from "../context";
 import { bindInvitations, upsertMember } from "../practices/memberQueries";

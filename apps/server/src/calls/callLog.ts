@@ -1,5 +1,7 @@
 import type { Call } from "@longlead/shared/schemas/calls";
-import { addHours, addSeconds, differenceInSeconds } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { addSeconds } from "date-fns/addSeconds";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 
 import { getConversationClient } from "../clients/queries";
 import type { Transaction, WriteScope } from "../context";

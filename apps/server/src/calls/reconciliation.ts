@@ -1,6 +1,7 @@
 // Callbacks get lost, so every call is polled until it has a final result.
 import type { Call } from "@longlead/shared/schemas/calls";
-import { differenceInHours, differenceInSeconds } from "date-fns";
+import { differenceInHours } from "date-fns/differenceInHours";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 
 import { writePractice } from "../changes/service";
 import type { PracticeScope } from "../context";

@@ -2,7 +2,7 @@ import { createFieldError } from "@longlead/shared/api/errors";
 import { LINK_CODE_LENGTH } from "@longlead/shared/limits";
 import type { CompanionLink } from "@longlead/shared/schemas/companion";
 import type { InviteInput, Message } from "@longlead/shared/schemas/messages";
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 
 import { writePractice } from "../changes/service";
 import { getClient } from "../clients/queries";

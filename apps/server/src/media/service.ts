@@ -1,6 +1,6 @@
 import { createError, RequestError } from "@longlead/shared/api/errors";
 import { MAX_APP_MEDIA_BYTES, MAX_VOICE_SECONDS } from "@longlead/shared/limits";
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 
 import type { Caller, Context, PracticeScope } from "../context";
 import { connectProvider } from "../practices/providerAccounts";

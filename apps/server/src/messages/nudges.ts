@@ -1,4 +1,6 @@
-import { addMinutes, subDays, subMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { subDays } from "date-fns/subDays";
+import { subMinutes } from "date-fns/subMinutes";
 
 import { writePractice } from "../changes/service";
 import { getConversationClient } from "../clients/queries";

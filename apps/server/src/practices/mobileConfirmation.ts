@@ -1,6 +1,6 @@
 import { createError, createFieldError } from "@longlead/shared/api/errors";
 import type { Member } from "@longlead/shared/schemas/practices";
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 
 import { parseDialableNumber } from "../calls/guards";
 import type { PracticeScope } from "../context";

@@ -2,7 +2,8 @@ import { createHmac } from "node:crypto";
 
 import { createError } from "@longlead/shared/api/errors";
 import type { Admission } from "@longlead/shared/schemas/room";
-import { addHours, getUnixTime } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { getUnixTime } from "date-fns/getUnixTime";
 
 import type { Caller, PracticeScope } from "../context";
 

@@ -1,5 +1,6 @@
 // Providers do not retry a failed webhook, so texts that arrived during an outage are fetched.
-import { isValid, subMinutes } from "date-fns";
+import { isValid } from "date-fns/isValid";
+import { subMinutes } from "date-fns/subMinutes";
 
 import type { Context, PracticeScope } from "../../context";
 import { enqueueJob } from "../../jobs/queue";

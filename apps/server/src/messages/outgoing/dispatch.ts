@@ -1,6 +1,7 @@
 import { SECOND_MS } from "@longlead/shared/durations";
 import type { FailureReason } from "@longlead/shared/schemas/messages";
-import { addMilliseconds, subSeconds } from "date-fns";
+import { addMilliseconds } from "date-fns/addMilliseconds";
+import { subSeconds } from "date-fns/subSeconds";
 
 import { writePractice } from "../../changes/service";
 import type { PracticeScope } from "../../context";

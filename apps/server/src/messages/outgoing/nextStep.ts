@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "@longlead/shared/durations";
 import { resolveTextIdentity } from "@longlead/shared/rules/identity";
 import type { FailureReason } from "@longlead/shared/schemas/messages";
-import { addMilliseconds } from "date-fns";
+import { addMilliseconds } from "date-fns/addMilliseconds";
 
 import { getConversationClient } from "../../clients/queries";
 import type { Transaction } from "../../context";

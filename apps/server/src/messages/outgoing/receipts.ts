@@ -1,5 +1,5 @@
 import { isForwardReceipt, type Receipt } from "@longlead/shared/rules/messageState";
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 
 import { writePractice } from "../../changes/service";
 import { listClientsByMobile, saveTextConsent, touchClient } from "../../clients/queries";
