@@ -24,6 +24,7 @@ import {
 } from "../../support/browser";
 import { createTestDatabase, deleteAllRows } from "../../support/database";
 import { type Stack, startStack } from "../../support/stack";
+import { limitCameraResolution } from "./camera";
 import { installProbes } from "./probes";
 import { collectProblems } from "./problems";
 import { openCleanTab } from "./profile";
@@ -68,6 +69,7 @@ function getContextOptions(port: number): BrowserContextOptions {
 async function instrumentContext(context: BrowserContext, problems: string[]): Promise<void> {
   collectProblems(context, problems);
   await context.addInitScript(installProbes);
+  await context.addInitScript(limitCameraResolution);
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
