@@ -137,6 +137,23 @@ test.describe("the timeline", () => {
     await expect(getText(getTimeline(page), "That is all.")).toBeInViewport({ ratio: 1 });
   });
 
+  test("keeps the reader's position while another screen covers it @phone", async ({
+    stack,
+    scenario,
+    openConsole,
+  }) => {
+    const page = await openLongThread(stack, scenario, openConsole);
+    await scrollBackTo(page, /^New$/);
+    await page.getByRole("link", { name: "Dana Whitlock" }).click();
+    await expectText(page, "Confirm relationship");
+    await getPhone(stack, scenario.client).sendText(scenario.practice, "One more thing");
+    await waitUntilStored(page, "One more thing");
+    const markingRead = page.waitForResponse(/\/read$/);
+    await page.goBack();
+    await markingRead;
+    await expect(getText(getTimeline(page), "Text 1.")).toBeInViewport({ ratio: 1 });
+  });
+
   test("makes links tappable and leaves markup as text", async ({
     stack,
     scenario: { practice, vet, client },

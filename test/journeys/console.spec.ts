@@ -2,9 +2,14 @@ import { text as readText } from "node:stream/consumers";
 
 import { startHttpServer } from "@longlead/dev/support/httpServer";
 import { addMember, removeMember } from "@longlead/server/practices/setup";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
-import { createNetworkAccount, createPractice, signInStaff } from "../support/actors";
+import {
+  createNetworkAccount,
+  createPractice,
+  signInStaff,
+  type TestStaff,
+} from "../support/actors";
 import { VIEWPORTS } from "../support/browser";
 import { getPhone } from "../support/phones";
 import { test } from "./support/fixtures";
@@ -100,17 +105,41 @@ test.describe("clients", () => {
     await pressInDialog(page, "Keep editing");
     await expect(getField(page, "First name")).toHaveValue("Owen");
   });
+});
 
-  test("the list pages past its first page", async ({ scenario: { vet }, openConsole }) => {
-    await Promise.all(
-      Array.from({ length: 70 }, (_, index) => vet.addClient({ firstName: `Zed ${100 + index}` })),
-    );
+async function addNumberedClients(vet: TestStaff, count: number): Promise<void> {
+  await Promise.all(
+    Array.from({ length: count }, (_, index) => vet.addClient({ firstName: `Zed ${100 + index}` })),
+  );
+}
+
+async function scrollListTo(row: Locator): Promise<void> {
+  await getButton(row.page(), /^Dana/).hover();
+  await expect(async () => {
+    await row.page().mouse.wheel(0, 3000);
+    await expect(row).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass();
+}
+
+test.describe("a long list", () => {
+  test("pages past its first page", async ({ scenario: { vet }, openConsole }) => {
+    await addNumberedClients(vet, 70);
     const page = await openConsole(vet, "/clients");
-    await getButton(page, /^Dana/).hover();
-    await expect(async () => {
-      await page.mouse.wheel(0, 3000);
-      await expect(getButton(page, /^Zed 169/)).toBeInViewport({ timeout: 300 });
-    }).toPass();
+    await scrollListTo(getButton(page, /^Zed 169/));
+  });
+
+  test("keeps its position while a record is open @phone", async ({
+    scenario: { vet },
+    openConsole,
+  }) => {
+    await addNumberedClients(vet, 30);
+    const page = await openConsole(vet, "/clients");
+    const lastRow = getButton(page, /^Zed 129/);
+    await scrollListTo(lastRow);
+    await lastRow.click();
+    await expect(getButton(page, "Send app invite")).toBeVisible();
+    await page.goBack();
+    await expect(lastRow).toBeInViewport({ ratio: 1 });
   });
 });
 

@@ -20,7 +20,7 @@ function findOverflowingText(): string[] {
       (element) =>
         element.children.length === 0 &&
         element.textContent.trim() &&
-        element.checkVisibility() &&
+        element.checkVisibility({ visibilityProperty: true }) &&
         !isInScroller(element),
     )
     .filter(

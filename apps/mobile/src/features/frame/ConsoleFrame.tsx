@@ -11,6 +11,7 @@ import { ContactSync } from "@/features/calls/ContactSync";
 import { WaitingClientBanners } from "@/features/consults/WaitingClientBanners";
 import { AlertNotifications } from "@/features/notifications/AlertNotifications";
 import { DeviceTextBanner } from "@/features/thread/DeviceTextBanner";
+import { SCENE_PRESENTATION, StackScene } from "@/platform/StackScene";
 import { openSection, useLocation } from "@/services/navigation";
 import { useColors } from "@/theme/theme";
 
@@ -18,8 +19,12 @@ import { CrashBoundary } from "./CrashBoundary";
 import { SECTION_LISTS } from "./sectionLists";
 import { SectionBar, SectionRail } from "./SectionNavigation";
 
-function renderScreenBoundary({ children }: { children: ReactElement }): ReactElement {
-  return <CrashBoundary onLeave={() => openSection("inbox")}>{children}</CrashBoundary>;
+function renderScene({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <StackScene>
+      <CrashBoundary onLeave={() => openSection("inbox")}>{children}</CrashBoundary>
+    </StackScene>
+  );
 }
 
 /** The stack keeps its position in the tree at every size, so rotating unmounts no screen. */
@@ -66,9 +71,10 @@ export function ConsoleFrame(): ReactElement {
           <WaitingClientBanners />
           <View role="main" className="flex-1">
             <Stack
-              screenLayout={renderScreenBoundary}
+              screenLayout={renderScene}
               screenOptions={({ route }) => ({
                 headerShown: false,
+                presentation: SCENE_PRESENTATION,
                 animation:
                   hasListPane || /^(\w+\/index|settings)$/.test(route.name) ? "none" : "default",
               })}

@@ -51,8 +51,6 @@ export function useFollowEnd(
       listRef.current?.scrollToEnd({ animated: false });
     },
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      const isHidden = layoutMeasurement.height === 0;
-      if (isHidden) return;
       const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
       if (distanceToEnd <= END_THRESHOLD * layoutMeasurement.height) isFollowingRef.current = true;
       else if (contentOffset.y < lastOffsetRef.current) isFollowingRef.current = false;
