@@ -13,7 +13,7 @@ const microphonePermission = "Longlead uses the microphone for video consults an
 const config: ExpoConfig = {
   name: "Longlead",
   slug: "longlead",
-  version: "1.0.1",
+  version: "1.0.2",
   scheme: "longlead",
   orientation: "default",
   userInterfaceStyle: "automatic",
